@@ -22,7 +22,7 @@ const developmentZone = {
 
 module.exports = {
   root: true,
-  extends: '@react-native',
+  extends: ['@react-native', 'plugin:react/jsx-runtime'],
   plugins: ['import'],
   ignorePatterns: ['build/', 'coverage/', 'test-results/', 'ios/', 'vendor/'],
   settings: {

@@ -1,4 +1,5 @@
-export const SLOT_COUNT = 4;
+export const SLOTS = [0, 1, 2, 3];
+export const SLOT_COUNT = SLOTS.length;
 
 export const MIN_LOOP_LENGTH_MS = 250;
 export const MAX_LOOP_LENGTH_MS = 60_000;

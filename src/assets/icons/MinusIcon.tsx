@@ -1,0 +1,11 @@
+import type { ReactElement } from 'react';
+import { Path } from 'react-native-svg';
+import StrokeIcon, { type IconProps } from './StrokeIcon';
+
+export default function MinusIcon(props: IconProps): ReactElement {
+  return (
+    <StrokeIcon {...props}>
+      <Path d="M5.5 12h13" />
+    </StrokeIcon>
+  );
+}

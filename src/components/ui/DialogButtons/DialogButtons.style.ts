@@ -1,0 +1,12 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../../constants/metrics';
+
+export default StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.md,
+    marginTop: SPACING.xs,
+  },
+  button: { flexGrow: 1, minWidth: '45%' },
+});

@@ -1,0 +1,65 @@
+import {
+  MAX_LOOP_LENGTH_MS,
+  MIN_LOOP_LENGTH_MS,
+  MIN_RECORDED_MOVE_INTERVAL_MS,
+} from '../constants/limits';
+import type { LoopEvent, Recording } from '../types/loop.type';
+import type { VoiceId, VoiceMessage } from '../types/voice.type';
+import { roundToDecimals } from '../utils/numbers';
+
+const RECORDED_DECIMAL_COUNT = 3;
+
+/** Collects one recording. `startTimeMs` is the time of its first event. */
+export default class LoopRecorder {
+  private readonly events: LoopEvent[] = [];
+  private readonly lastEventBySlot = new Map<number, LoopEvent>();
+
+  constructor(
+    readonly startTimeMs: number,
+    private readonly voiceId: VoiceId,
+  ) {}
+
+  /** `timeMs` must not decrease between calls. */
+  addMessage(message: VoiceMessage, timeMs: number): void {
+    const event: LoopEvent = {
+      tMs: Math.round(timeMs - this.startTimeMs),
+      slot: message.slot,
+      type: message.type,
+      midi: roundToDecimals(message.midi, RECORDED_DECIMAL_COUNT),
+      gain: roundToDecimals(message.gain, RECORDED_DECIMAL_COUNT),
+    };
+    const previous = this.lastEventBySlot.get(event.slot);
+    if (
+      event.type === 'move' &&
+      previous?.type === 'move' &&
+      event.tMs - previous.tMs < MIN_RECORDED_MOVE_INTERVAL_MS
+    ) {
+      // Merging, instead of dropping the move, keeps the last position.
+      previous.midi = event.midi;
+      previous.gain = event.gain;
+      return;
+    }
+    this.events.push(event);
+    this.lastEventBySlot.set(event.slot, event);
+  }
+
+  /** Trims the events at the end and ends held notes there. Null if too short. */
+  createRecording(stopTimeMs: number): Recording | null {
+    const lengthMs = Math.min(
+      Math.round(stopTimeMs - this.startTimeMs),
+      MAX_LOOP_LENGTH_MS,
+    );
+    if (lengthMs < MIN_LOOP_LENGTH_MS) {
+      return null;
+    }
+    const events = this.events.filter(({ tMs }) => tMs < lengthMs);
+    const finalEventBySlot = new Map<number, LoopEvent>();
+    events.forEach(event => finalEventBySlot.set(event.slot, event));
+    finalEventBySlot.forEach(event => {
+      if (event.type !== 'off') {
+        events.push({ ...event, tMs: lengthMs, type: 'off' });
+      }
+    });
+    return { lengthMs, voiceId: this.voiceId, events };
+  }
+}

@@ -1,0 +1,62 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import RepeatIcon from '../assets/icons/RepeatIcon';
+import WaveIcon from '../assets/icons/WaveIcon';
+import { COLORS } from '../constants/colors';
+import { useStores } from '../hooks/useAppContext';
+import { useIsLandscape } from '../hooks/useIsLandscape';
+import LoopsScreen from '../screens/LoopsScreen/LoopsScreen';
+import PlayScreen from '../screens/PlayScreen/PlayScreen';
+import type { TabRoutes } from '../types/navigation.type';
+import styles, { TAB_BAR_HEIGHTS } from './TabNavigator.style';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+export default function TabNavigator(): ReactElement {
+  const { t } = useTranslation();
+  const { activeVoices } = useStores();
+  const isLandscape = useIsLandscape();
+  const insets = useSafeAreaInsets();
+  const height = TAB_BAR_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: COLORS.textMuted,
+        tabBarLabelPosition: isLandscape ? 'beside-icon' : 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: height + insets.bottom },
+      }}
+      screenListeners={{
+        tabPress: event => {
+          // A hand on the string can brush the tab bar.
+          if (activeVoices.getState().fingers.length > 0) {
+            event.preventDefault();
+          }
+        },
+      }}
+    >
+      <Tab.Screen
+        name="Play"
+        component={PlayScreen}
+        options={{
+          title: t('playTab'),
+          tabBarAccessibilityLabel: t('playTab'),
+          tabBarIcon: WaveIcon,
+        }}
+      />
+      <Tab.Screen
+        name="Loops"
+        component={LoopsScreen}
+        options={{
+          title: t('loopsTab'),
+          tabBarAccessibilityLabel: t('loopsTab'),
+          tabBarIcon: RepeatIcon,
+        }}
+      />
+    </Tab.Navigator>
+  );
+}

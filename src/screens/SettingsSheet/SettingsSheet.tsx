@@ -1,0 +1,3 @@
+export default function SettingsSheet(): null {
+  return null;
+}
