@@ -1,0 +1,43 @@
+#pragma once
+
+#include "engine/LinearRamp.h"
+#include "engine/VoiceDefinition.h"
+
+namespace glowstring {
+
+/// A note's amplitude over time: an S-shaped attack, an onset that settles, and an exponential
+/// release. It advances one block at a time.
+class Envelope {
+ public:
+  struct Output {
+    float amplitude;     ///< 1 is the sustained level.
+    float onset;         ///< Decays from 1 to 0 after the start.
+    float releaseLevel;  ///< 1 until the release, then decays to 0.
+  };
+
+  Envelope(const EnvelopeDefinition& definition, float blockMs) noexcept;
+
+  /// Begins the release, though not before the note is long enough to hear.
+  void release() noexcept { isReleased_ = true; }
+  /// Reaches silence within a few milliseconds.
+  void fadeOut() noexcept;
+
+  bool isFadingOut() const noexcept { return gate_.getTarget() == 0; }
+  /// True once the last advance() returned the final amplitude of 0.
+  bool isFinished() const noexcept { return isFadingOut() && gate_.getValue() == 0; }
+
+  Output advance() noexcept;
+
+ private:
+  float blockMs_;
+  float onsetBoost_;
+  float onsetDecay_;
+  float releaseDecay_;
+  LinearRamp gate_{0};
+  float onset_ = 1;
+  float releaseLevel_ = 1;
+  float ageMs_ = 0;
+  bool isReleased_ = false;
+};
+
+}  // namespace glowstring

@@ -1,0 +1,93 @@
+#include "engine/NotePool.h"
+
+#include <algorithm>
+
+namespace glowstring {
+
+namespace {
+
+/// A new note fades out the oldest released one when this many are ringing.
+constexpr int kMaxRingingNoteCount = 8;
+/// The held and ringing notes, and as many again that are fading out.
+constexpr int kNoteCapacity = 2 * (kSlotCount + kMaxRingingNoteCount);
+
+bool isRinging(const Note& note) {
+  return !note.isHeld() && !note.isFadingOut();
+}
+
+}  // namespace
+
+NotePool::NotePool() {
+  notes_.reserve(kNoteCapacity);
+}
+
+void NotePool::startNote(const Voice& voice, const Message& message, int frameOffset,
+                         const BlockContext& context) noexcept {
+  releaseNote(message.slot);
+  if (std::count_if(notes_.begin(), notes_.end(), isRinging) >= kMaxRingingNoteCount) {
+    std::find_if(notes_.begin(), notes_.end(), isRinging)->fadeOut();
+  }
+  addNote(Note(voice, message, frameOffset, context));
+}
+
+void NotePool::moveNote(int slot, float midi, float gain) noexcept {
+  if (Note* note = findHeldNote(slot)) {
+    note->move(midi, gain);
+  }
+}
+
+void NotePool::releaseNote(int slot) noexcept {
+  if (Note* note = findHeldNote(slot)) {
+    note->release();
+  }
+}
+
+void NotePool::changeVoice(const Voice& voice, const BlockContext& context) noexcept {
+  for (int slot = 0; slot < kSlotCount; ++slot) {
+    if (Note* note = findHeldNote(slot)) {
+      Note replacement = *note;
+      replacement.restart(voice, context);
+      note->fadeOut();
+      addNote(replacement);
+    }
+  }
+}
+
+void NotePool::releaseAll() noexcept {
+  for (Note& note : notes_) {
+    note.release();
+  }
+}
+
+void NotePool::fadeOutAll() noexcept {
+  for (Note& note : notes_) {
+    note.fadeOut();
+  }
+}
+
+void NotePool::render(const BlockContext& context, float volume, MixBus& bus) noexcept {
+  for (Note& note : notes_) {
+    note.render(context, volume, bus);
+  }
+  std::erase_if(notes_, [](const Note& note) { return note.isFinished(); });
+}
+
+Note* NotePool::findHeldNote(int slot) noexcept {
+  for (Note& note : notes_) {
+    if (note.isHeldBy(slot)) {
+      return &note;
+    }
+  }
+  return nullptr;
+}
+
+void NotePool::addNote(const Note& note) noexcept {
+  // The pool fills only when a dozen notes start within one fade-out, faster than fingers can.
+  if (notes_.size() == kNoteCapacity) {
+    notes_.erase(std::find_if(notes_.begin(), notes_.end(),
+                              [](const Note& candidate) { return !candidate.isHeld(); }));
+  }
+  notes_.push_back(note);
+}
+
+}  // namespace glowstring

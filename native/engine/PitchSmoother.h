@@ -1,0 +1,28 @@
+#pragma once
+
+#include "engine/LinearRamp.h"
+
+namespace glowstring {
+
+/// Turns the pitches that arrive once per display frame into a continuous glide. Each is reached
+/// by a linear ramp that lasts about as long as the average interval between them.
+class PitchSmoother {
+ public:
+  explicit PitchSmoother(float midi) noexcept : ramp_(midi) {}
+
+  void setTarget(float midi) noexcept;
+  float getTarget() const noexcept { return ramp_.getTarget(); }
+
+  /// Returns the new pitch.
+  float advance(float elapsedMs) noexcept {
+    msSinceUpdate_ += elapsedMs;
+    return ramp_.advance(elapsedMs);
+  }
+
+ private:
+  LinearRamp ramp_;
+  float msSinceUpdate_ = 0;
+  float averageIntervalMs_ = 1000.0F / 60;
+};
+
+}  // namespace glowstring
