@@ -99,7 +99,11 @@ std::optional<std::string> Engine::loadLoop(std::span<const double> encodedEvent
 }
 
 void Engine::playLoop(double positionMs) {
-  loopTransport_.play(positionMs);
+  loopTransport_.play(positionMs, kEndlessCycleCount);
+}
+
+void Engine::playLoopCycles(int cycleCount) {
+  loopTransport_.play(0, cycleCount);
 }
 
 void Engine::pauseLoop() {

@@ -22,9 +22,6 @@ namespace glowstring {
 /// A value out of range is clamped, and a call with a non-finite value or a bad index is ignored.
 class Engine {
  public:
-  /// The limiter's lookahead: the frames between a note's start and its first output sample.
-  static constexpr int kLatencyFrameCount = kBlockFrameCount;
-
   /// Allocates and computes the wavetables. The sample rate starts at 48 kHz.
   Engine();
 
@@ -63,6 +60,8 @@ class Engine {
   /// `positionMs` is in recorded time and wraps at the loop's length. A negative or non-finite
   /// value counts as 0.
   void playLoop(double positionMs);
+  /// Plays from position 0, then lets the notes ring out. It ends an offline render.
+  void playLoopCycles(int cycleCount);
   void pauseLoop();
   void clearLoop();
   /// `speed` is 1 or 2. It applies from the next wrap, playLoop(0) or first play after a load.

@@ -18,12 +18,13 @@ void LoopPlayer::reset() noexcept {
 void LoopPlayer::render(const BlockContext& context, MixBus& bus) noexcept {
   fetchCommand();
   updateVolume();
-  if (const Loop* loop = channel_.commands.getCurrent().playingLoop.get()) {
+  if (remainingCycleCount_ > 0) {
+    const Loop& loop = *channel_.commands.getCurrent().loop;
     if (shouldStartHeldNotes_) {
       shouldStartHeldNotes_ = false;
-      startHeldNotes(*loop, context);
+      startHeldNotes(loop, context);
     }
-    advance(*loop, context);
+    advance(loop, context);
   }
   notes_.render(context, volume_.advance(static_cast<float>(context.durationMs)), bus);
 }
@@ -45,6 +46,7 @@ void LoopPlayer::fetchCommand() noexcept {
   const LoopCommand& command = channel_.commands.getCurrent();
   positionMs_ = command.positionMs;
   speed_ = command.speed;
+  remainingCycleCount_ = command.cycleCount;
   cursor_ = command.cursor;
   notes_.fadeOutAll();
   shouldStartHeldNotes_ = true;
@@ -71,7 +73,7 @@ void LoopPlayer::startHeldNotes(const Loop& loop, const BlockContext& context) n
 /// carried into the next cycle so that the loop never drifts.
 void LoopPlayer::advance(const Loop& loop, const BlockContext& context) noexcept {
   double startFrame = 0;
-  while (true) {
+  while (remainingCycleCount_ > 0) {
     const double msPerFrame = context.durationMs * speed_ / kBlockFrameCount;
     const auto getFrameAt = [&](double timeMs) {
       return startFrame + (timeMs - positionMs_) / msPerFrame;
@@ -91,6 +93,7 @@ void LoopPlayer::advance(const Loop& loop, const BlockContext& context) noexcept
     positionMs_ = 0;
     speed_ = channel_.requestedSpeed;
     cursor_ = {};
+    --remainingCycleCount_;
   }
 }
 

@@ -34,6 +34,7 @@ class LoopPlayer {
   LoopCursor cursor_;
   double positionMs_ = 0;  ///< In recorded time, so it does not depend on speed or sample rate.
   int speed_ = 1;
+  std::int64_t remainingCycleCount_ = 0;
   bool shouldStartHeldNotes_ = false;
 };
 

@@ -11,7 +11,7 @@ void LoopTransport::load(Loop loop) {
   sendCommand({.speed = channel_.requestedSpeed});
 }
 
-void LoopTransport::play(double positionMs) {
+void LoopTransport::play(double positionMs, std::int64_t cycleCount) {
   if (!loop_) {
     return;
   }
@@ -24,7 +24,8 @@ void LoopTransport::play(double positionMs) {
   while (cursor.readEventBefore(*loop_, startMs) != nullptr) {
   }
   sendCommand({
-      .playingLoop = loop_,
+      .loop = loop_,
+      .cycleCount = cycleCount,
       .positionMs = startMs,
       .speed = isLoopStart ? channel_.requestedSpeed.load() : channel_.status.getState().speed,
       .cursor = cursor,

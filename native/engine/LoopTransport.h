@@ -1,6 +1,8 @@
 #pragma once
 
 #include <atomic>
+#include <cstdint>
+#include <limits>
 #include <memory>
 
 #include "engine/Loop.h"
@@ -10,9 +12,12 @@
 
 namespace glowstring {
 
+inline constexpr std::int64_t kEndlessCycleCount = std::numeric_limits<std::int64_t>::max();
+
 /// Everything that playback starts from, so the newest command supersedes any that went unread.
 struct LoopCommand {
-  std::shared_ptr<const Loop> playingLoop = nullptr;  ///< Null while paused or empty.
+  std::shared_ptr<const Loop> loop = nullptr;
+  std::int64_t cycleCount = 0;  ///< 0 while paused or empty.
   double positionMs = 0;
   int speed = 1;
   LoopCursor cursor = {};
@@ -34,7 +39,7 @@ class LoopTransport {
   explicit LoopTransport(LoopChannel& channel) : channel_(channel) {}
 
   void load(Loop loop);
-  void play(double positionMs);
+  void play(double positionMs, std::int64_t cycleCount);
   void pause();
   void clear();
 
