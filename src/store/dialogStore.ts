@@ -1,4 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
+import type { LoopSummary } from '../types/loopSummary.type';
 
 export interface DiscardLoopRequest {
   kind: 'discardLoop';
@@ -6,7 +7,13 @@ export interface DiscardLoopRequest {
   onConfirm: () => void;
 }
 
-export type DialogRequest = DiscardLoopRequest | { kind: 'saveLoop' };
+export interface SavedLoopRequest {
+  kind: 'loopMenu' | 'renameLoop' | 'deleteLoop';
+  loop: LoopSummary;
+}
+
+export type DialogRequest =
+  DiscardLoopRequest | SavedLoopRequest | { kind: 'saveLoop' };
 
 export interface DialogState {
   request: DialogRequest | null;

@@ -1,17 +1,34 @@
 import type { ReactElement } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStore } from '../../../hooks/useAppContext';
 import type { DialogRequest } from '../../../store/dialogStore';
+import DeleteLoopDialog from '../DeleteLoopDialog/DeleteLoopDialog';
 import DiscardLoopDialog from '../DiscardLoopDialog/DiscardLoopDialog';
+import LoopMenuDialog from '../LoopMenuDialog/LoopMenuDialog';
+import RenameLoopDialog from '../RenameLoopDialog/RenameLoopDialog';
+import SaveLoopDialog from '../SaveLoopDialog/SaveLoopDialog';
 import styles from './DialogHost.style';
 
-function renderDialog(request: DialogRequest): ReactElement | null {
+function renderDialog(request: DialogRequest): ReactElement {
   switch (request.kind) {
     case 'discardLoop':
       return <DiscardLoopDialog request={request} />;
     case 'saveLoop':
-      return null;
+      return <SaveLoopDialog />;
+    case 'loopMenu':
+      return <LoopMenuDialog loop={request.loop} />;
+    case 'renameLoop':
+      return <RenameLoopDialog loop={request.loop} />;
+    case 'deleteLoop':
+      return <DeleteLoopDialog loop={request.loop} />;
   }
 }
 
@@ -19,9 +36,16 @@ function renderDialog(request: DialogRequest): ReactElement | null {
 export default function DialogHost(): ReactElement | null {
   const request = useAppStore('dialog', state => state.request);
   const closeDialog = useAppStore('dialog', state => state.closeDialog);
+  const insets = useSafeAreaInsets();
   if (request === null) {
     return null;
   }
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
     <Modal
       transparent
@@ -30,13 +54,23 @@ export default function DialogHost(): ReactElement | null {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={closeDialog}
     >
-      <GestureHandlerRootView style={styles.backdrop}>
+      <GestureHandlerRootView style={[styles.backdrop, safeAreaStyle]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <ScrollView
             keyboardShouldPersistTaps="always"
             contentContainerStyle={styles.content}
             onAccessibilityEscape={closeDialog}
           >
+            {/* A tap outside closes only the menu, which holds no typed text and asks nothing. */}
+            {request.kind === 'loopMenu' && (
+              <Pressable
+                testID="dialog-backdrop"
+                accessible={false}
+                tabIndex={-1}
+                onPress={closeDialog}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
             {renderDialog(request)}
           </ScrollView>
         </KeyboardAvoidingView>

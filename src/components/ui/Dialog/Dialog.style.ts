@@ -15,15 +15,6 @@ export default StyleSheet.create({
     backgroundColor: COLORS.dialog,
     boxShadow: GLOWS.dialog,
   },
-  halo: {
-    width: 56,
-    height: 56,
-    alignSelf: 'center',
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.round,
-    boxShadow: GLOWS.primary,
-  },
   title: { ...TYPOGRAPHY.title, fontSize: 21, textAlign: 'center' },
   message: { ...TYPOGRAPHY.body, textAlign: 'center' },
 });

@@ -1,38 +1,45 @@
-import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { Text, useWindowDimensions, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Text,
+  useWindowDimensions,
+  type StyleProp,
+  type TextStyle,
+  type ViewStyle,
+} from 'react-native';
 import Animated from 'react-native-reanimated';
-import type { IconProps } from '../../../assets/icons/StrokeIcon';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useEntranceStyle } from '../../../hooks/useEntranceStyle';
-import ControlSurface from '../ControlSurface/ControlSurface';
 import styles from './Dialog.style';
 
 interface DialogProps {
-  Icon: ComponentType<IconProps>;
+  /** Shown above the title, if the window is high enough. */
+  illustration: ReactNode;
   title: string;
   message?: string;
+  style?: StyleProp<ViewStyle>;
+  titleStyle?: StyleProp<TextStyle>;
   children: ReactNode;
 }
 
-const MIN_WINDOW_HEIGHT_FOR_ICON = 360;
+const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 360;
 
 /** The card of every dialog. `DialogHost` presents it. */
 export default function Dialog({
-  Icon,
+  illustration,
   title,
   message,
+  style,
+  titleStyle,
   children,
 }: DialogProps): ReactElement {
   const entranceStyle = useEntranceStyle();
   const { height } = useWindowDimensions();
+  // A screen reader does not notice one dialog replacing another in a `Modal`.
+  useAnnouncement(title);
   return (
-    <Animated.View style={[styles.card, entranceStyle]}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ICON && (
-        <View style={styles.halo}>
-          <ControlSurface variant="primary" />
-          <Icon size={26} />
-        </View>
-      )}
-      <Text role="heading" style={styles.title}>
+    <Animated.View style={[styles.card, style, entranceStyle]}>
+      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && illustration}
+      <Text role="heading" style={[styles.title, titleStyle]}>
         {title}
       </Text>
       {message !== undefined && <Text style={styles.message}>{message}</Text>}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useAppStore } from '../../../hooks/useAppContext';
 import type { ControlVariant } from '../ControlSurface/ControlSurface';
 import PillButton from '../PillButton/PillButton';
@@ -11,19 +11,27 @@ interface DialogButtonsProps {
   confirmVariant: ControlVariant;
   isConfirmDisabled?: boolean;
   onConfirm: () => void;
+  style?: StyleProp<ViewStyle>;
 }
 
-/** Cancel, which closes the dialog, beside the confirming button. */
+/** Cancel beside the confirming button. Both close the dialog. */
 export default function DialogButtons({
   confirmLabel,
   confirmVariant,
   isConfirmDisabled,
   onConfirm,
+  style,
 }: DialogButtonsProps): ReactElement {
   const { t } = useTranslation();
   const closeDialog = useAppStore('dialog', state => state.closeDialog);
+
+  function confirmDialog(): void {
+    closeDialog();
+    onConfirm();
+  }
+
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, style]}>
       <PillButton
         label={t('cancel')}
         variant="neutral"
@@ -34,7 +42,7 @@ export default function DialogButtons({
         label={confirmLabel}
         variant={confirmVariant}
         isDisabled={isConfirmDisabled}
-        onPress={onConfirm}
+        onPress={confirmDialog}
         style={styles.button}
       />
     </View>
