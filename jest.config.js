@@ -4,6 +4,8 @@ const appProject = {
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/setupJest.ts'],
+  // Under Jest, `scheduleOnRN` is a microtask.
+  fakeTimers: { doNotFake: ['queueMicrotask'] },
   testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
   testPathIgnorePatterns: ['/__tests__/(signal|release)/'],
   transformIgnorePatterns: [

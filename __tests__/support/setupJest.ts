@@ -6,3 +6,6 @@ jest.mock(
 );
 
 setUpTests();
+
+// Gesture-handler installs this on the UI runtime, but its Jest mocks do not.
+globalThis._setGestureStateSync = jest.fn();

@@ -34,6 +34,9 @@ export const GRADIENTS = {
   panel: ['#0F0326', '#2A0853'],
   string: ['#8B5CFF', '#FF7AE0'],
   primary: ['#7B2FF0', '#BE34C4'],
+  rule: ['rgba(201, 92, 240, 0.9)', 'rgba(201, 92, 240, 0)'],
+  sheetTopFade: ['#2A0A5C', 'rgba(42, 10, 92, 0)'],
+  sheetBottomFade: ['rgba(67, 11, 130, 0)', '#430B82'],
 };
 
 /** `boxShadow` values. */

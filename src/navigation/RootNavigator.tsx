@@ -33,7 +33,7 @@ export default function RootNavigator(): ReactElement {
           options={{
             title: t('settings'),
             presentation: 'transparentModal',
-            animation: 'none',
+            animation: 'fade',
           }}
         />
       </Stack.Navigator>

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import RepeatIcon from '../assets/icons/RepeatIcon';
 import WaveIcon from '../assets/icons/WaveIcon';
 import { COLORS } from '../constants/colors';
-import { useStores } from '../hooks/useAppContext';
+import { useServices, useStores } from '../hooks/useAppContext';
 import { useIsLandscape } from '../hooks/useIsLandscape';
 import LoopsScreen from '../screens/LoopsScreen/LoopsScreen';
 import PlayScreen from '../screens/PlayScreen/PlayScreen';
@@ -16,7 +16,8 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 
 export default function TabNavigator(): ReactElement {
   const { t } = useTranslation();
-  const { activeVoices } = useStores();
+  const { audioEngine } = useServices();
+  const { activeVoices, looper } = useStores();
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
   const height = TAB_BAR_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
@@ -51,6 +52,10 @@ export default function TabNavigator(): ReactElement {
       <Tab.Screen
         name="Loops"
         component={LoopsScreen}
+        listeners={{
+          focus: () =>
+            looper.getState().stopRecording(audioEngine.getMonotonicTimeMs()),
+        }}
         options={{
           title: t('loopsTab'),
           tabBarAccessibilityLabel: t('loopsTab'),

@@ -9,8 +9,8 @@ export interface SpringButtonProps {
   accessibilityLabel: string;
   accessibilityHint?: string;
   accessibilityValue?: { text: string };
-  role?: 'button' | 'radio' | 'switch';
-  /** For the roles `radio` and `switch`. */
+  role?: 'button' | 'radio';
+  /** For a radio or a toggle button. */
   isChecked?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
@@ -51,7 +51,12 @@ export default function SpringButton({
         {...touchableProps}
         accessible
         role={role}
-        accessibilityState={{ checked: isChecked, disabled: isDisabled }}
+        // On iOS, `Touchable` reports `selected` and ignores `checked`.
+        accessibilityState={{
+          checked: isChecked,
+          selected: isChecked,
+          disabled: isDisabled,
+        }}
         aria-checked={isChecked}
         aria-disabled={isDisabled}
         disabled={isDisabled}

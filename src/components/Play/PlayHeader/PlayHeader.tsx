@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import GearIcon from '../../../assets/icons/GearIcon';
+import { useIsLandscape } from '../../../hooks/useIsLandscape';
+import RoundButton from '../../ui/RoundButton/RoundButton';
+import LooperBar from '../LooperBar/LooperBar';
+import SnapButton from '../SnapButton/SnapButton';
+import StatusTitle from '../StatusTitle/StatusTitle';
+import styles from './PlayHeader.style';
+
+const MIN_WIDTH_FOR_SNAP_LABEL = 630;
+const MIN_WIDTH_FOR_CENTERED_BAR = 700;
+
+export default function PlayHeader(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const width = useWindowDimensions().width - insets.left - insets.right;
+  const isBarCentered = width >= MIN_WIDTH_FOR_CENTERED_BAR;
+  const isSingleRow = useIsLandscape() || isBarCentered;
+
+  return (
+    <View style={isSingleRow ? styles.singleRowHeader : styles.twoRowHeader}>
+      <View style={styles.row}>
+        <StatusTitle />
+        {isSingleRow && <LooperBar />}
+        <View style={[styles.buttons, isBarCentered && styles.flexible]}>
+          <SnapButton
+            hasLabel={!isSingleRow || width >= MIN_WIDTH_FOR_SNAP_LABEL}
+          />
+          <RoundButton
+            accessibilityLabel={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          >
+            <GearIcon />
+          </RoundButton>
+        </View>
+      </View>
+      {!isSingleRow && <LooperBar />}
+    </View>
+  );
+}

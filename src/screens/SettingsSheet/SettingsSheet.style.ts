@@ -1,0 +1,14 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../constants/metrics';
+
+export default StyleSheet.create({
+  columns: {
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xl,
+  },
+  sideBySide: { flexDirection: 'row' },
+  column: { gap: SPACING.lg },
+  halfWidth: { flex: 1 },
+});
