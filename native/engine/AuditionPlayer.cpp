@@ -30,7 +30,7 @@ void AuditionPlayer::render(const BlockContext& context, MixBus& bus) noexcept {
     return;
   }
 
-  elapsedMs_ += static_cast<float>(context.durationMs);
+  elapsedMs_ += static_cast<float>(context.blockMs);
   const float slide = std::clamp((elapsedMs_ - kSlideStartMs) / kSlideDurationMs, 0.0F, 1.0F);
   notes_.moveNote(kAuditionStart.slot, std::lerp(kAuditionStart.midi, kSlideEndMidi, slide),
                   kAuditionStart.gain);

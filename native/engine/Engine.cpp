@@ -26,7 +26,8 @@ Engine::Engine() {
 void Engine::prepare(double sampleRateHz) {
   if (std::isfinite(sampleRateHz)) {
     context_.sampleRateHz = std::clamp(sampleRateHz, kMinSampleRateHz, kMaxSampleRateHz);
-    context_.durationMs = 1000 * kBlockFrameCount / context_.sampleRateHz;
+    context_.blockMs = 1000 * kBlockFrameCount / context_.sampleRateHz;
+    context_.segmentMs = static_cast<float>(1000 * kSegmentFrameCount / context_.sampleRateHz);
   }
   livePlayer_.reset();
   loopPlayer_.reset();
@@ -55,7 +56,7 @@ void Engine::renderBlock() noexcept {
   livePlayer_.render(context_, bus_);
   loopPlayer_.render(context_, bus_);
   auditionPlayer_.render(context_, bus_);
-  outputBlock_ = limiter_.process(bus_.popBlock(), static_cast<float>(context_.durationMs));
+  outputBlock_ = limiter_.process(bus_.popBlock(), static_cast<float>(context_.blockMs));
   unreadFrameCount_ = kBlockFrameCount;
 }
 

@@ -6,7 +6,7 @@
 namespace glowstring {
 
 /// A note's amplitude over time: an S-shaped attack, an onset that settles, and an exponential
-/// release. It advances one block at a time.
+/// release. It advances one segment at a time.
 class Envelope {
  public:
   struct Output {
@@ -15,7 +15,7 @@ class Envelope {
     float releaseLevel;  ///< 1 until the release, then decays to 0.
   };
 
-  Envelope(const EnvelopeDefinition& definition, float blockMs) noexcept;
+  Envelope(const EnvelopeDefinition& definition, float segmentMs) noexcept;
 
   /// Begins the release, though not before the note is long enough to hear.
   void release() noexcept { isReleased_ = true; }
@@ -29,7 +29,11 @@ class Envelope {
   Output advance() noexcept;
 
  private:
-  float blockMs_;
+  static constexpr float kMinNoteDurationMs = 25;
+  /// -80 dB. The decays stop here, which also keeps them clear of denormal numbers.
+  static constexpr float kInaudibleLevel = 1e-4F;
+
+  float segmentMs_;
   float onsetBoost_;
   float onsetDecay_;
   float releaseDecay_;
@@ -39,5 +43,22 @@ class Envelope {
   float ageMs_ = 0;
   bool isReleased_ = false;
 };
+
+inline Envelope::Output Envelope::advance() noexcept {
+  if (onset_ > kInaudibleLevel) {
+    onset_ *= onsetDecay_;
+  }
+  if (ageMs_ < kMinNoteDurationMs) {
+    ageMs_ += segmentMs_;
+  } else if (isReleased_) {
+    releaseLevel_ *= releaseDecay_;
+    if (releaseLevel_ < kInaudibleLevel) {
+      fadeOut();
+    }
+  }
+  const float gate = gate_.advance(segmentMs_);
+  const float smoothGate = gate * gate * (3 - 2 * gate);
+  return {smoothGate * (1 + onsetBoost_ * onset_) * releaseLevel_, onset_, releaseLevel_};
+}
 
 }  // namespace glowstring

@@ -14,19 +14,26 @@ constexpr float kHoldThreshold = 0.97F * Limiter::kCeiling;
 /// The gain recovers by a factor of e in this time.
 constexpr float kRecoveryMs = 300;
 
+/// Keeps one maximum per lane, which the compiler can hold in one vector register.
+float findPeak(const Block& block) {
+  std::array<float, kLaneCount> peaks{};
+  for (int frame = 0; frame < kBlockFrameCount; frame += kLaneCount) {
+    for (int lane = 0; lane < kLaneCount; ++lane) {
+      peaks[lane] = std::max(peaks[lane], std::abs(block[frame + lane]));
+    }
+  }
+  return std::max({peaks[0], peaks[1], peaks[2], peaks[3]});
+}
+
 }  // namespace
 
 Block Limiter::process(const Block& input, float blockMs) noexcept {
-  float peak = 0;
-  for (const float sample : input) {
-    peak = std::max(peak, std::abs(sample));
-  }
-  const float nextGain = computeNextGain(peak, blockMs);
-  const float gainStep = (nextGain - gain_) / kBlockFrameCount;
+  const float nextGain = computeNextGain(findPeak(input), blockMs);
 
   Block output;
   for (int frame = 0; frame < kBlockFrameCount; ++frame) {
-    output[frame] = delayed_[frame] * (gain_ + gainStep * static_cast<float>(frame));
+    output[frame] =
+        delayed_[frame] * (gain_ + (nextGain - gain_) * kRampProgress<kBlockFrameCount>[frame]);
   }
   delayed_ = input;
   gain_ = nextGain;

@@ -18,33 +18,35 @@ void LivePlayer::render(const BlockContext& context, MixBus& bus) noexcept {
     notes_.changeVoice(voices_.getVoice(voiceId_), context);
   }
   for (int slotIndex = 0; slotIndex < kSlotCount; ++slotIndex) {
-    readMailbox(slotIndex, context);
+    const Slot& slot = slots_[slotIndex];
+    if (const std::uint32_t newest = slot.mailbox.getNewestSequence(); newest != slot.sequence) {
+      startNextTouch(slotIndex, newest, context);
+    } else if (const Touch touch = slot.mailbox.getTouch(newest); touch != slot.appliedTouch) {
+      applyTouch(slotIndex, touch);
+    }
   }
   notes_.render(context, 1, bus);
 }
 
-/// Starts at most one touch per block, in the order in which they were sent.
-void LivePlayer::readMailbox(int slotIndex, const BlockContext& context) noexcept {
+/// Starts the oldest touch that is unread, so taps sound in order, one per block.
+void LivePlayer::startNextTouch(int slotIndex, std::uint32_t newestSequence,
+                                const BlockContext& context) noexcept {
   Slot& slot = slots_[slotIndex];
-  const std::uint32_t newest = slot.mailbox.getNewestSequence();
-  const bool hasUnreadTouch = newest != slot.sequence;
-  if (hasUnreadTouch) {
-    slot.sequence = newest + 1 - std::min(newest - slot.sequence, TouchMailbox::kCapacity);
-  }
-
+  const std::uint32_t unreadCount =
+      std::min(newestSequence - slot.sequence, TouchMailbox::kCapacity);
+  slot.sequence = newestSequence - unreadCount + 1;
   const Touch touch = slot.mailbox.getTouch(slot.sequence);
-  if (hasUnreadTouch) {
-    notes_.startNote(voices_.getVoice(voiceId_),
-                     {slotIndex, MessageType::kOn, touch.midi, touch.getGain()}, 0, context);
-  } else if (touch == slot.appliedTouch) {
-    return;
-  } else {
-    notes_.moveNote(slotIndex, touch.midi, touch.getGain());
-  }
+  notes_.startNote(voices_.getVoice(voiceId_),
+                   {slotIndex, MessageType::kOn, touch.midi, touch.getGain()}, 0, context);
+  applyTouch(slotIndex, touch);
+}
+
+void LivePlayer::applyTouch(int slotIndex, Touch touch) noexcept {
+  slots_[slotIndex].appliedTouch = touch;
+  notes_.moveNote(slotIndex, touch.midi, touch.getGain());
   if (!touch.isDown) {
     notes_.releaseNote(slotIndex);
   }
-  slot.appliedTouch = touch;
 }
 
 }  // namespace glowstring

@@ -31,7 +31,9 @@ class LivePlayer {
     Touch appliedTouch;
   };
 
-  void readMailbox(int slotIndex, const BlockContext& context) noexcept;
+  void startNextTouch(int slotIndex, std::uint32_t newestSequence,
+                      const BlockContext& context) noexcept;
+  void applyTouch(int slotIndex, Touch touch) noexcept;
 
   const VoiceBank& voices_;
   std::array<Slot, kSlotCount> slots_;

@@ -7,7 +7,6 @@ namespace glowstring {
 
 namespace {
 
-constexpr std::size_t kValuesPerEvent = 5;
 constexpr std::size_t kMaxEventCount = 250'000;
 constexpr double kMinLengthMs = 1;
 constexpr double kMaxLengthMs = 600'000;
@@ -18,7 +17,7 @@ struct EncodedEvent {
 };
 
 EncodedEvent getEncodedEvent(std::span<const double> encodedEvents, std::size_t index) {
-  const auto values = encodedEvents.subspan(index * kValuesPerEvent, kValuesPerEvent);
+  const auto values = encodedEvents.subspan(index * kValuesPerLoopEvent, kValuesPerLoopEvent);
   return {values[0], {values[1], values[2], values[3], values[4]}};
 }
 
@@ -59,11 +58,11 @@ std::optional<std::string> findLoopError(std::span<const double> encodedEvents, 
     return "voiceIndex must be from 0 to " + std::to_string(kVoiceCount - 1) + ", got " +
            std::to_string(voiceIndex);
   }
-  if (encodedEvents.size() % kValuesPerEvent != 0) {
+  if (encodedEvents.size() % kValuesPerLoopEvent != 0) {
     return "encodedEvents must hold five numbers per event, got " +
            std::to_string(encodedEvents.size()) + " numbers";
   }
-  const std::size_t eventCount = encodedEvents.size() / kValuesPerEvent;
+  const std::size_t eventCount = encodedEvents.size() / kValuesPerLoopEvent;
   if (eventCount > kMaxEventCount) {
     return "event count must be at most " + std::to_string(kMaxEventCount) + ", got " +
            std::to_string(eventCount);
@@ -82,7 +81,7 @@ std::optional<std::string> findLoopError(std::span<const double> encodedEvents, 
 
 Loop decodeLoop(std::span<const double> encodedEvents, double lengthMs, int voiceIndex) {
   Loop loop{.events = {}, .lengthMs = lengthMs, .voiceId = static_cast<VoiceId>(voiceIndex)};
-  const std::size_t eventCount = encodedEvents.size() / kValuesPerEvent;
+  const std::size_t eventCount = encodedEvents.size() / kValuesPerLoopEvent;
   loop.events.reserve(eventCount);
   for (std::size_t index = 0; index < eventCount; ++index) {
     const EncodedEvent event = getEncodedEvent(encodedEvents, index);

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <cstddef>
 #include <optional>
 #include <span>
 #include <string>
@@ -9,6 +10,9 @@
 #include "engine/VoiceDefinition.h"
 
 namespace glowstring {
+
+/// tMs, slot, type, midi, gain.
+inline constexpr std::size_t kValuesPerLoopEvent = 5;
 
 struct LoopEvent {
   double timeMs;
@@ -21,8 +25,7 @@ struct Loop {
   VoiceId voiceId;
 };
 
-/// `encodedEvents` holds five numbers per event: tMs, slot, type, midi, gain. Returns a message
-/// that names the first invalid argument or event, if there is one.
+/// Returns a message that names the first invalid argument or event, if there is one.
 std::optional<std::string> findLoopError(std::span<const double> encodedEvents, double lengthMs,
                                          int voiceIndex);
 

@@ -26,7 +26,7 @@ void LoopPlayer::render(const BlockContext& context, MixBus& bus) noexcept {
     }
     advance(loop, context);
   }
-  notes_.render(context, volume_.advance(static_cast<float>(context.durationMs)), bus);
+  notes_.render(context, volume_.advance(static_cast<float>(context.blockMs)), bus);
 }
 
 void LoopPlayer::reportStatus() noexcept {
@@ -74,7 +74,7 @@ void LoopPlayer::startHeldNotes(const Loop& loop, const BlockContext& context) n
 void LoopPlayer::advance(const Loop& loop, const BlockContext& context) noexcept {
   double startFrame = 0;
   while (remainingCycleCount_ > 0) {
-    const double msPerFrame = context.durationMs * speed_ / kBlockFrameCount;
+    const double msPerFrame = context.blockMs * speed_ / kBlockFrameCount;
     const auto getFrameAt = [&](double timeMs) {
       return startFrame + (timeMs - positionMs_) / msPerFrame;
     };

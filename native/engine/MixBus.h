@@ -8,28 +8,30 @@
 
 namespace glowstring {
 
-/// Sums the notes. It is two blocks long, so that a note can start on any frame and still render
-/// whole blocks: the frames that overhang are carried into the next block.
+using Segment = std::span<float, kSegmentFrameCount>;
+
+/// Sums the notes. It extends past the current block, so that a note can start on any frame and
+/// still render whole segments.
 class MixBus {
  public:
-  /// Returns the block that starts at `frameOffset`, from 0 to kBlockFrameCount.
-  std::span<float, kBlockFrameCount> getBlockAt(int frameOffset) noexcept {
-    return std::span(frames_).subspan(frameOffset).first<kBlockFrameCount>();
+  /// Returns the segment that starts at `frameOffset`, which must be in the current block.
+  Segment getSegmentAt(int frameOffset) noexcept {
+    return std::span(frames_).subspan(frameOffset).first<kSegmentFrameCount>();
   }
 
-  /// Removes and returns the completed block.
+  /// Removes and returns the current block.
   Block popBlock() noexcept {
     Block block;
-    for (int frame = 0; frame < kBlockFrameCount; ++frame) {
-      block[frame] = frames_[frame];
-      frames_[frame] = frames_[frame + kBlockFrameCount];
-      frames_[frame + kBlockFrameCount] = 0;
+    std::copy_n(frames_.begin(), kBlockFrameCount, block.begin());
+    for (int frame = 0; frame < kSegmentFrameCount; frame += kBlockFrameCount) {
+      std::copy_n(&frames_[frame + kBlockFrameCount], kBlockFrameCount, &frames_[frame]);
     }
+    std::fill(frames_.end() - kBlockFrameCount, frames_.end(), 0.0F);
     return block;
   }
 
  private:
-  std::array<float, kBlockFrameCount + kBlockFrameCount> frames_{};
+  std::array<float, kBlockFrameCount + kSegmentFrameCount> frames_{};
 };
 
 }  // namespace glowstring

@@ -16,11 +16,11 @@ Note::Note(const Voice& voice, const Message& message, int frameOffset,
            const BlockContext& context) noexcept
     : brightness_(&voice.definition.brightness),
       slot_(message.slot),
-      frameOffset_(frameOffset),
+      nextSegmentOffset_(frameOffset),
       pitch_(message.midi),
       gain_(message.gain),
       vibrato_(message.midi),
-      envelope_(voice.definition.envelope, static_cast<float>(context.durationMs)),
+      envelope_(voice.definition.envelope, context.segmentMs),
       oscillator_(voice.wavetable, message.midi, context.sampleRateHz) {}
 
 void Note::move(float midi, float gain) noexcept {
@@ -42,12 +42,12 @@ void Note::fadeOut() noexcept {
 
 void Note::restart(const Voice& voice, const BlockContext& context) noexcept {
   brightness_ = &voice.definition.brightness;
-  envelope_ = Envelope(voice.definition.envelope, static_cast<float>(context.durationMs));
+  envelope_ = Envelope(voice.definition.envelope, context.segmentMs);
   oscillator_.setWavetable(voice.wavetable);
 }
 
-void Note::render(const BlockContext& context, float volume, MixBus& bus) noexcept {
-  const auto elapsedMs = static_cast<float>(context.durationMs);
+void Note::renderSegment(const BlockContext& context, float volume, Segment output) noexcept {
+  const auto elapsedMs = context.segmentMs;
   const float midi = pitch_.advance(elapsedMs);
   const float gain = gain_.advance(elapsedMs);
   const float vibratoCents = vibrato_.advance(pitch_.getTarget(), context);
@@ -64,7 +64,7 @@ void Note::render(const BlockContext& context, float volume, MixBus& bus) noexce
   const float amplitude = volume * gain * envelope.amplitude;
   oscillator_.render(midi + vibratoCents * 0.01F,
                      {.dark = amplitude * (1 - brightness), .bright = amplitude * brightness},
-                     bus.getBlockAt(frameOffset_));
+                     output);
 }
 
 }  // namespace glowstring

@@ -16,7 +16,7 @@ namespace glowstring {
 /// One sounding note, from its attack to the end of its release.
 class Note {
  public:
-  /// The note starts `frameOffset` frames into the next block, from 0 to kBlockFrameCount.
+  /// The note starts `frameOffset` frames into the next block.
   Note(const Voice& voice, const Message& message, int frameOffset,
        const BlockContext& context) noexcept;
 
@@ -31,13 +31,21 @@ class Note {
   bool isFadingOut() const noexcept { return envelope_.isFadingOut(); }
   bool isFinished() const noexcept { return envelope_.isFinished(); }
 
-  /// Adds one block to `bus`. `volume` scales the level and leaves the timbre unchanged.
-  void render(const BlockContext& context, float volume, MixBus& bus) noexcept;
+  /// Completes the current block of `bus`. `volume` scales the level and not the timbre.
+  void render(const BlockContext& context, float volume, MixBus& bus) noexcept {
+    if (nextSegmentOffset_ < kBlockFrameCount) {
+      renderSegment(context, volume, bus.getSegmentAt(nextSegmentOffset_));
+      nextSegmentOffset_ += kSegmentFrameCount;
+    }
+    nextSegmentOffset_ -= kBlockFrameCount;
+  }
 
  private:
+  void renderSegment(const BlockContext& context, float volume, Segment output) noexcept;
+
   const BrightnessDefinition* brightness_;
   int slot_;
-  int frameOffset_;
+  int nextSegmentOffset_;  ///< In frames from the start of the current block.
   bool isHeld_ = true;
   PitchSmoother pitch_;
   LinearRamp gain_;

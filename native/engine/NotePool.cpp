@@ -66,10 +66,10 @@ void NotePool::fadeOutAll() noexcept {
 }
 
 void NotePool::render(const BlockContext& context, float volume, MixBus& bus) noexcept {
-  for (Note& note : notes_) {
-    note.render(context, volume, bus);
+  for (auto note = notes_.begin(); note != notes_.end();) {
+    note->render(context, volume, bus);
+    note = note->isFinished() ? notes_.erase(note) : std::next(note);
   }
-  std::erase_if(notes_, [](const Note& note) { return note.isFinished(); });
 }
 
 Note* NotePool::findHeldNote(int slot) noexcept {

@@ -2,6 +2,7 @@
 
 #include <algorithm>
 #include <cmath>
+#include <cstring>
 
 namespace glowstring {
 
@@ -19,21 +20,46 @@ struct PhaseRamp {
   std::int32_t incrementStep;
 };
 
-std::uint32_t addLevel(const Wavetable::MipLevel& level, PhaseRamp ramp, SpectrumPair gains,
-                       SpectrumPair endGains, std::span<float, kBlockFrameCount> output) {
-  const float darkStep = (endGains.dark - gains.dark) / kBlockFrameCount;
-  const float brightStep = (endGains.bright - gains.bright) / kBlockFrameCount;
-  for (float& sample : output) {
-    ramp.increment += ramp.incrementStep;
-    ramp.phase += ramp.increment;
-    gains.dark += darkStep;
-    gains.bright += brightStep;
-    const std::uint32_t index = ramp.phase >> kFractionBitCount;
-    const float fraction = static_cast<float>(ramp.phase & kFractionMask) / (kFractionMask + 1);
-    const SpectrumPair& left = level[index];
-    const SpectrumPair& right = level[index + 1];
-    sample += gains.dark * (left.dark + fraction * (right.dark - left.dark)) +
-              gains.bright * (left.bright + fraction * (right.bright - left.bright));
+/// The two table samples on either side of a phase.
+struct Neighbors {
+  SpectrumPair left;
+  SpectrumPair right;
+};
+
+float getFraction(std::uint32_t phase) {
+  // x86 has no vector conversion from unsigned integers.
+  return static_cast<float>(static_cast<std::int32_t>(phase & kFractionMask)) / (kFractionMask + 1);
+}
+
+float interpolate(float from, float to, float fraction) {
+  return from + fraction * (to - from);
+}
+
+/// Adds one segment of `level` to `output` and returns the final phase. This is most of the
+/// engine's work. It reads the table for kLaneCount frames and then computes them together, a
+/// shape that compilers turn into vector instructions.
+std::uint32_t addLevel(const Wavetable::MipLevel& level, PhaseRamp ramp, SpectrumPair startGains,
+                       SpectrumPair endGains, Segment output) {
+  for (int firstFrame = 0; firstFrame < kSegmentFrameCount; firstFrame += kLaneCount) {
+    std::array<std::uint32_t, kLaneCount> phases;
+    std::array<Neighbors, kLaneCount> neighbors;
+#pragma GCC unroll 4
+    for (int lane = 0; lane < kLaneCount; ++lane) {
+      ramp.increment += ramp.incrementStep;
+      ramp.phase += ramp.increment;
+      phases[lane] = ramp.phase;
+      std::memcpy(&neighbors[lane], &level[ramp.phase >> kFractionBitCount], sizeof(Neighbors));
+    }
+
+    for (int lane = 0; lane < kLaneCount; ++lane) {
+      const auto& [left, right] = neighbors[lane];
+      const float fraction = getFraction(phases[lane]);
+      const float progress = kRampProgress<kSegmentFrameCount>[firstFrame + lane];
+      output[firstFrame + lane] += interpolate(left.dark, right.dark, fraction) *
+                                       interpolate(startGains.dark, endGains.dark, progress) +
+                                   interpolate(left.bright, right.bright, fraction) *
+                                       interpolate(startGains.bright, endGains.bright, progress);
+    }
   }
   return ramp.phase;
 }
@@ -56,10 +82,9 @@ void Oscillator::setWavetable(const Wavetable& wavetable) noexcept {
   levelIndex_ = selectLevel(increment_);
 }
 
-void Oscillator::render(float midi, SpectrumPair gains,
-                        std::span<float, kBlockFrameCount> output) noexcept {
+void Oscillator::render(float midi, SpectrumPair gains, Segment output) noexcept {
   const std::int32_t increment = computeIncrement(midi);
-  const PhaseRamp ramp{phase_, increment_, (increment - increment_) / kBlockFrameCount};
+  const PhaseRamp ramp{phase_, increment_, (increment - increment_) / kSegmentFrameCount};
   const int levelIndex = selectLevel(std::max(increment, increment_));
   if (levelIndex != levelIndex_) {
     // Crossfade: the previous level fades out here, and the new one fades in below.

@@ -1,14 +1,13 @@
 #pragma once
 
 #include <cstdint>
-#include <span>
 
-#include "engine/Block.h"
+#include "engine/MixBus.h"
 #include "engine/Wavetable.h"
 
 namespace glowstring {
 
-/// Reads a wavetable without aliasing. Frequency and gains are ramped across each block.
+/// Reads a wavetable without aliasing. Frequency and gains are ramped across each segment.
 class Oscillator {
  public:
   /// Starts silent, at `midi`.
@@ -17,8 +16,8 @@ class Oscillator {
   /// Restarts from silence on `wavetable`, keeping phase and frequency.
   void setWavetable(const Wavetable& wavetable) noexcept;
 
-  /// Adds one block to `output`, reaching `midi` and `gains` at its end.
-  void render(float midi, SpectrumPair gains, std::span<float, kBlockFrameCount> output) noexcept;
+  /// Adds one segment to `output`, reaching `midi` and `gains` at its end.
+  void render(float midi, SpectrumPair gains, Segment output) noexcept;
 
  private:
   std::int32_t computeIncrement(float midi) const noexcept;
@@ -30,7 +29,7 @@ class Oscillator {
   std::uint32_t phase_ = 0;  ///< One cycle is 2^32.
   std::int32_t increment_;
   int levelIndex_ = 0;
-  SpectrumPair gains_;
+  SpectrumPair gains_{};
 };
 
 }  // namespace glowstring

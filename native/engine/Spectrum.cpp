@@ -52,7 +52,7 @@ SpectrumPair computeAmplitude(const VoiceDefinition& definition, int harmonic) {
 
 std::vector<SpectrumPair> computeHarmonicAmplitudes(const VoiceDefinition& definition) {
   std::vector<SpectrumPair> amplitudes;
-  SpectrumPair power;
+  SpectrumPair power{};
   for (int harmonic = 1; harmonic <= definition.spectrum.back().harmonic; ++harmonic) {
     const SpectrumPair amplitude = computeAmplitude(definition, harmonic);
     amplitudes.push_back(amplitude);

@@ -8,8 +8,8 @@ namespace glowstring {
 
 /// One value for each of a voice's two spectra.
 struct SpectrumPair {
-  float dark = 0;
-  float bright = 0;
+  float dark;
+  float bright;
 };
 
 /// Returns the peak amplitude of each harmonic, starting with the fundamental. Both spectra have

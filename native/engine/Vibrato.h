@@ -13,11 +13,13 @@ class Vibrato {
  public:
   explicit Vibrato(float midi) noexcept { pitchHistory_.fill(midi); }
 
-  /// Advances by one block, in which the finger is at `midi`. Returns the deviation in cents.
+  /// Advances by one segment, in which the finger is at `midi`. Returns the deviation in cents.
   float advance(float midi, const BlockContext& context) noexcept;
 
  private:
+  /// The history spans the 150 ms.
   static constexpr int kHistoryIntervalCount = 15;
+  static constexpr float kHistoryIntervalMs = 10;
 
   void recordPitch(float midi) noexcept;
 
@@ -27,5 +29,21 @@ class Vibrato {
   LinearRamp fade_{0};
   SineLfo lfo_;
 };
+
+inline float Vibrato::advance(float midi, const BlockContext& context) noexcept {
+  const auto elapsedMs = context.segmentMs;
+  msSinceRecord_ += elapsedMs;
+  if (msSinceRecord_ >= kHistoryIntervalMs) {
+    msSinceRecord_ -= kHistoryIntervalMs;
+    recordPitch(midi);
+  }
+
+  const float fade = fade_.advance(elapsedMs);
+  if (fade == 0) {
+    lfo_ = {};
+    return 0;
+  }
+  return fade * context.vibratoDepthCents * lfo_.advance(context.vibratoRateHz, elapsedMs);
+}
 
 }  // namespace glowstring

@@ -11,7 +11,7 @@ namespace glowstring {
 /// by harmonic number, so they do not depend on the sample rate.
 class Wavetable {
  public:
-  static constexpr int kIndexBitCount = 12;
+  static constexpr int kIndexBitCount = 11;
   static constexpr int kLength = 1 << kIndexBitCount;
 
   /// The harmonics in each mip level, about half an octave apart. Level 0 is silence, for a
