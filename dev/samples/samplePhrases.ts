@@ -25,7 +25,7 @@ export const SAMPLE_PHRASES: Phrase[] = [
     lines: ['57 ~64 ~69 - ~64 ~60 ~67 ~72 - ~64 ~62 .'],
   },
   {
-    name: 'Riff (2)',
+    name: 'Riff',
     voiceId: 'bass',
     stepMs: 150,
     lines: [

@@ -5,6 +5,12 @@ export const THUMBNAIL_SIZE = { width: 128, height: 68 };
 
 export default StyleSheet.create({
   thumbnail: { alignSelf: 'center' },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  action: { flexGrow: 1 },
+  // Delete is on the left, so that a double tap on it meets the confirmation's Cancel.
+  actions: {
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    gap: SPACING.md,
+    marginTop: SPACING.xs,
+  },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { useLoopDetails } from '../../../hooks/useLoopDetails';
 import type { LoopSummary } from '../../../types/loopSummary.type';
@@ -14,10 +14,13 @@ interface LoopMenuDialogProps {
   loop: LoopSummary;
 }
 
+const MIN_WINDOW_WIDTH_FOR_ICONS = 380;
+
 export default function LoopMenuDialog({
   loop,
 }: LoopMenuDialogProps): ReactElement {
   const { t } = useTranslation();
+  const { width } = useWindowDimensions();
   const details = useLoopDetails(loop);
   const openDialog = useAppStore('dialog', state => state.openDialog);
   const closeDialog = useAppStore('dialog', state => state.closeDialog);
@@ -37,7 +40,7 @@ export default function LoopMenuDialog({
             key={dialogKind}
             label={t(labelKey)}
             variant={variant}
-            Icon={Icon}
+            Icon={width >= MIN_WINDOW_WIDTH_FOR_ICONS ? Icon : undefined}
             onPress={() => openDialog({ kind: dialogKind, loop })}
             style={styles.action}
           />

@@ -16,5 +16,4 @@ export default StyleSheet.create({
   rowTitle: { marginLeft: SPACING.lg, fontSize: 14, textAlign: 'left' },
   rowForm: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
   rowField: { flex: 1 },
-  rowButtons: { flexWrap: 'nowrap', gap: SPACING.sm, marginTop: 0 },
 });

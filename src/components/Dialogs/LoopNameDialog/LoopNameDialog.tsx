@@ -76,7 +76,7 @@ export default function LoopNameDialog({
           confirmVariant="primary"
           isConfirmDisabled={!isValid}
           onConfirm={() => onSubmit(name)}
-          style={isLandscape && styles.rowButtons}
+          isCompact={isLandscape}
         />
       </View>
     </Dialog>

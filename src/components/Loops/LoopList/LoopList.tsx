@@ -26,6 +26,7 @@ function RowSeparator(): ReactElement {
 export default function LoopList({ loops }: LoopListProps): ReactElement {
   const loadedLoopId = useAppStore('looper', state => state.currentLoopId);
   const [swipedLoopId, setSwipedLoopId] = useState<string | null>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   const listRef = useRef<FlatList<LoopSummary>>(null);
   useScrollToTop(listRef);
 
@@ -53,7 +54,9 @@ export default function LoopList({ loops }: LoopListProps): ReactElement {
       windowSize={RENDER_WINDOW_SIZE}
       indicatorStyle="white"
       ItemSeparatorComponent={RowSeparator}
+      onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > 0)}
       onScrollBeginDrag={() => setSwipedLoopId(null)}
+      style={[styles.list, isScrolled && styles.scrolledList]}
       contentContainerStyle={[
         styles.content,
         { paddingHorizontal: listPadding },

@@ -8,5 +8,6 @@ export default StyleSheet.create({
     gap: SPACING.md,
     marginTop: SPACING.xs,
   },
+  compactRow: { flexDirection: 'row', gap: SPACING.sm },
   button: { flexGrow: 1, minWidth: '45%' },
 });

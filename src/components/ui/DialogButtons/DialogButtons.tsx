@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 import { useAppStore } from '../../../hooks/useAppContext';
 import type { ControlVariant } from '../ControlSurface/ControlSurface';
 import PillButton from '../PillButton/PillButton';
@@ -11,7 +11,8 @@ interface DialogButtonsProps {
   confirmVariant: ControlVariant;
   isConfirmDisabled?: boolean;
   onConfirm: () => void;
-  style?: StyleProp<ViewStyle>;
+  /** The buttons take the width of their labels, instead of filling the card. */
+  isCompact?: boolean;
 }
 
 /** Cancel beside the confirming button. Both close the dialog. */
@@ -20,7 +21,7 @@ export default function DialogButtons({
   confirmVariant,
   isConfirmDisabled,
   onConfirm,
-  style,
+  isCompact = false,
 }: DialogButtonsProps): ReactElement {
   const { t } = useTranslation();
   const closeDialog = useAppStore('dialog', state => state.closeDialog);
@@ -31,19 +32,19 @@ export default function DialogButtons({
   }
 
   return (
-    <View style={[styles.row, style]}>
+    <View style={isCompact ? styles.compactRow : styles.row}>
       <PillButton
         label={t('cancel')}
         variant="neutral"
         onPress={closeDialog}
-        style={styles.button}
+        style={!isCompact && styles.button}
       />
       <PillButton
         label={confirmLabel}
         variant={confirmVariant}
         isDisabled={isConfirmDisabled}
         onPress={confirmDialog}
-        style={styles.button}
+        style={!isCompact && styles.button}
       />
     </View>
   );
