@@ -1,6 +1,7 @@
 #pragma once
 
 #include "engine/LinearRamp.h"
+#include "engine/Smoothstep.h"
 #include "engine/VoiceDefinition.h"
 
 namespace glowstring {
@@ -56,9 +57,8 @@ inline Envelope::Output Envelope::advance() noexcept {
       fadeOut();
     }
   }
-  const float gate = gate_.advance(segmentMs_);
-  const float smoothGate = gate * gate * (3 - 2 * gate);
-  return {smoothGate * (1 + onsetBoost_ * onset_) * releaseLevel_, onset_, releaseLevel_};
+  const float gate = applySmoothstep(gate_.advance(segmentMs_));
+  return {gate * (1 + onsetBoost_ * onset_) * releaseLevel_, onset_, releaseLevel_};
 }
 
 }  // namespace glowstring

@@ -1,6 +1,6 @@
 #include "engine/Note.h"
 
-#include <algorithm>
+#include "engine/Smoothstep.h"
 
 namespace glowstring {
 
@@ -54,12 +54,11 @@ void Note::renderSegment(const BlockContext& context, float volume, Segment outp
   const Envelope::Output envelope = envelope_.advance();
 
   const BrightnessDefinition& terms = *brightness_;
-  const float brightness = std::clamp(
+  const float brightness = applySmoothstep(
       terms.base + terms.perGain * gain * envelope.releaseLevel +
-          terms.perOctave * (midi - kMidiC4) * (1.0F / 12) + terms.onset * gain * envelope.onset +
-          terms.vibrato * vibratoCents * (1 / kReferenceVibratoCents) +
-          terms.driftDepth * drift_.advance(terms.driftRateHz, elapsedMs),
-      0.0F, 1.0F);
+      terms.perOctave * (midi - kMidiC4) * (1.0F / 12) + terms.onset * gain * envelope.onset +
+      terms.vibrato * vibratoCents * (1 / kReferenceVibratoCents) +
+      terms.driftDepth * drift_.advance(terms.driftRateHz, elapsedMs));
 
   const float amplitude = volume * gain * envelope.amplitude;
   oscillator_.render(midi + vibratoCents * 0.01F,

@@ -5,7 +5,8 @@
 namespace glowstring {
 
 /// Turns the pitches that arrive once per display frame into a continuous glide. Each is reached
-/// by a linear ramp that lasts about as long as the average interval between them.
+/// by a linear ramp that lasts about as long as the average interval between them. Buffering
+/// makes an update early or late, so its ramp is lengthened or shortened to end on schedule.
 class PitchSmoother {
  public:
   explicit PitchSmoother(float midi) noexcept : ramp_(midi) {}
@@ -20,9 +21,12 @@ class PitchSmoother {
   }
 
  private:
+  void trackUpdateTiming() noexcept;
+
   LinearRamp ramp_;
   float msSinceUpdate_ = 0;
   float averageIntervalMs_ = 1000.0F / 60;
+  float latenessMs_ = 0;
 };
 
 }  // namespace glowstring

@@ -11,7 +11,7 @@ namespace {
 // A warm toy. The peak at harmonics 4 to 6 is the nasal vowel, which opens as the note starts.
 constexpr auto kBuzzySpectrum = std::to_array<SpectrumPoint>({
     // harmonic, dark dB, bright dB
-    {  1,    0,    0},
+    {  1,    0,    2},
     {  2,   -3,   -2},
     {  3,   -4,   -1},
     {  4,   -3,    4},
@@ -28,7 +28,7 @@ constexpr VoiceDefinition kBuzzy{
     .spectrum = kBuzzySpectrum,
     .levelDb = -16.5F,
     .envelope = {.attackMs = 6, .onsetBoost = 0.1F, .onsetMs = 70, .releaseMs = 180},
-    .brightness = {.base = 0.05F, .perGain = 0.7F, .perOctave = -0.08F, .onset = -0.3F,
+    .brightness = {.base = 0.08F, .perGain = 0.62F, .perOctave = -0.08F, .onset = -0.3F,
                    .vibrato = 0.2F, .driftDepth = 0.07F, .driftRateHz = 0.43F},
 };
 
@@ -45,8 +45,8 @@ constexpr VoiceDefinition kTheremin{
     .waveform = Waveform::kSawtooth,
     .spectrum = kThereminSpectrum,
     .levelDb = -14.5F,
-    .envelope = {.attackMs = 12, .onsetBoost = -0.12F, .onsetMs = 160, .releaseMs = 280},
-    .brightness = {.base = 0.05F, .perGain = 0.45F, .perOctave = -0.2F, .onset = -0.25F,
+    .envelope = {.attackMs = 12, .onsetBoost = -0.12F, .onsetMs = 160, .releaseMs = 310},
+    .brightness = {.base = 0.12F, .perGain = 0.38F, .perOctave = -0.14F, .onset = -0.25F,
                    .vibrato = 0.25F, .driftDepth = 0.08F, .driftRateHz = 0.31F},
 };
 
@@ -65,7 +65,7 @@ constexpr VoiceDefinition kHollow{
     .spectrum = kHollowSpectrum,
     .levelDb = -15.5F,
     .envelope = {.attackMs = 10, .onsetBoost = 0, .onsetMs = 90, .releaseMs = 150},
-    .brightness = {.base = 0, .perGain = 0.7F, .perOctave = -0.14F, .onset = -0.35F,
+    .brightness = {.base = 0.08F, .perGain = 0.55F, .perOctave = -0.11F, .onset = -0.35F,
                    .vibrato = 0.15F, .driftDepth = 0.08F, .driftRateHz = 0.37F},
 };
 
@@ -85,7 +85,7 @@ constexpr VoiceDefinition kBass{
     .spectrum = kBassSpectrum,
     .levelDb = -15.5F,
     .envelope = {.attackMs = 4, .onsetBoost = 0.6F, .onsetMs = 85, .releaseMs = 140},
-    .brightness = {.base = -0.04F, .perGain = 0.2F, .perOctave = -0.11F, .onset = 0.7F,
+    .brightness = {.base = 0.07F, .perGain = 0.2F, .perOctave = -0.11F, .onset = 0.7F,
                    .vibrato = 0.05F, .driftDepth = 0.03F, .driftRateHz = 0.29F},
 };
 
@@ -103,7 +103,7 @@ constexpr VoiceDefinition kLead{
     .spectrum = kLeadSpectrum,
     .levelDb = -16,
     .envelope = {.attackMs = 4, .onsetBoost = 0.2F, .onsetMs = 180, .releaseMs = 220},
-    .brightness = {.base = 0.08F, .perGain = 0.62F, .perOctave = -0.05F, .onset = 0.25F,
+    .brightness = {.base = 0.12F, .perGain = 0.53F, .perOctave = -0.05F, .onset = 0.25F,
                    .vibrato = 0.15F, .driftDepth = 0.1F, .driftRateHz = 0.53F},
 };
 
@@ -119,9 +119,9 @@ constexpr VoiceDefinition kGlass{
     .waveform = Waveform::kPartials,
     .spectrum = kGlassSpectrum,
     .levelDb = -16.5F,
-    .envelope = {.attackMs = 3, .onsetBoost = 0.55F, .onsetMs = 480, .releaseMs = 780},
-    .brightness = {.base = -0.02F, .perGain = 0.14F, .perOctave = -0.04F, .onset = 0.75F,
-                   .vibrato = 0.06F, .driftDepth = 0.03F, .driftRateHz = 0.61F},
+    .envelope = {.attackMs = 3, .onsetBoost = 0.55F, .onsetMs = 480, .releaseMs = 880},
+    .brightness = {.base = 0.08F, .perGain = 0.13F, .perOctave = -0.04F, .onset = 0.7F,
+                   .vibrato = 0.06F, .driftDepth = 0.04F, .driftRateHz = 0.61F},
 };
 
 // clang-format on

@@ -33,10 +33,11 @@ struct EnvelopeDefinition {
   float attackMs;    ///< Silence to full level.
   float onsetBoost;  ///< Extra amplitude at the onset, as a fraction of the sustained level.
   float onsetMs;     ///< Time constant with which the onset's amplitude and brightness settle.
-  float releaseMs;   ///< Release to -80 dB.
+  float releaseMs;   ///< Time in which the release falls by 80 dB.
 };
 
-/// Brightness mixes the dark spectrum (0) with the bright one (1). It is the sum of these terms.
+/// Brightness mixes the dark spectrum (0) with the bright one (1). It is the sum of these terms,
+/// limited to that range along an S-curve.
 struct BrightnessDefinition {
   float base;
   float perGain;      ///< Multiplied by the note's gain, which falls during the release.
