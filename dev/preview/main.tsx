@@ -3,6 +3,7 @@ import App from '../../App';
 import { name as appName } from '../../app.json';
 import type { AppServices } from '../../src/services/AppServices';
 import { createPreviewStorage } from './createPreviewStorage';
+import { discardRetargetedClicks } from './discardRetargetedClicks';
 import PreviewAudioEngine from './PreviewAudioEngine';
 import PreviewGradient from './PreviewGradient';
 
@@ -32,6 +33,8 @@ const services: AppServices = {
   setKeepAwake: () => {},
   GradientView: PreviewGradient,
 };
+
+discardRetargetedClicks();
 
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {

@@ -19,10 +19,9 @@ const workletsPlugin: Plugin = {
   name: 'worklets',
   enforce: 'pre',
   async transform(source, filename) {
-    if (
-      !filename.startsWith(resolvePath('../../src')) ||
-      !/\.tsx?$/.test(filename)
-    ) {
+    const isAppSource =
+      filename.startsWith(resolvePath('../../src')) && /\.tsx?$/.test(filename);
+    if (!isAppSource && !filename.endsWith('/ReanimatedSwipeable.js')) {
       return null;
     }
     const result = await transformAsync(source, {
@@ -41,7 +40,13 @@ export default defineConfig(({ mode }) => ({
   plugins: [workletsPlugin],
   define: { __DEV__: mode === 'development', global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  optimizeDeps: {
+    rolldownOptions: {
+      resolve: { extensions },
+      moduleTypes,
+      plugins: [workletsPlugin],
+    },
+  },
   build: {
     outDir: resolvePath('../../build/preview'),
     emptyOutDir: true,

@@ -10,5 +10,7 @@ export default StyleSheet.create({
   },
   sideBySide: { flexDirection: 'row' },
   column: { gap: SPACING.lg },
-  halfWidth: { flex: 1 },
+  leftColumn: { flex: 1 },
+  // Wide enough for a label beside a stepper on the smallest phone.
+  rightColumn: { flex: 1, minWidth: 284 },
 });

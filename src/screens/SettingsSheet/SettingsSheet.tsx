@@ -17,7 +17,6 @@ export default function SettingsSheet(): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
-  const columnStyle = [styles.column, isLandscape && styles.halfWidth];
 
   function leaveRoute(): void {
     // Android's back button can remove the route while the sheet slides out.
@@ -35,11 +34,11 @@ export default function SettingsSheet(): ReactElement {
       >
         <ScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
           <View style={[styles.columns, isLandscape && styles.sideBySide]}>
-            <View style={columnStyle}>
+            <View style={[styles.column, isLandscape && styles.leftColumn]}>
               <VoiceSection />
               <SoundSection />
             </View>
-            <View style={columnStyle}>
+            <View style={[styles.column, isLandscape && styles.rightColumn]}>
               <StringSection />
               <SnapSection />
             </View>

@@ -8,6 +8,7 @@ import {
 
 export const GLOW_SIZE = 190;
 export const DOT_SIZE = 26;
+const RING_SIZE = 58;
 
 export function createPitchLineStyle(
   layout: PanelLayout,
@@ -21,8 +22,12 @@ export function createPitchLineStyle(
 }
 
 export default StyleSheet.create({
-  dot: createCenteredStyle(GLOW_SIZE),
-  glow: { position: 'absolute' },
-  ring: { width: 58, height: 58, borderRadius: RADII.round, borderWidth: 2 },
-  core: { position: 'absolute' },
+  glow: createCenteredStyle(GLOW_SIZE),
+  // Above the glows of the other fingers, which would tint it.
+  dot: { ...createCenteredStyle(RING_SIZE), zIndex: 1 },
+  ring: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADII.round,
+    borderWidth: 2,
+  },
 });

@@ -34,60 +34,70 @@ export default function FingerDot({
 }: FingerDotProps): ReactElement {
   const color = SLOT_COLORS[slot];
   const lineSpan = getMarkerLineSpan(layout);
-  const finger = useDerivedValue(() =>
-    fingers.get().find(candidate => candidate.slot === slot),
-  );
+  const lineAcross = (lineSpan.start + lineSpan.end) / 2;
 
-  const dotStyle = useAnimatedStyle(() => {
-    const current = finger.get();
-    if (current === undefined) {
-      return { opacity: 0 };
+  const dot = useDerivedValue(() => {
+    const finger = fingers.get().find(candidate => candidate.slot === slot);
+    if (finger === undefined) {
+      return null;
     }
-    const point = toPanelPoint(getDotPosition(current, tuning), layout);
-    return { opacity: 1, transform: toTranslation(point) };
+    const position = getDotPosition(finger, tuning);
+    const { cents } = findNearestNote(finger.outputMidi);
+    return {
+      center: toPanelPoint(position, layout),
+      lineCenter: toPanelPoint({ ...position, across: lineAcross }, layout),
+      glowScale: (1 + finger.gain) / 2,
+      isInTune: Math.abs(cents) <= IN_TUNE_TOLERANCE_CENTS,
+    };
   });
 
   const pitchLineStyle = useAnimatedStyle(() => {
-    const current = finger.get();
-    if (current === undefined) {
-      return { opacity: 0 };
-    }
-    const { along } = getDotPosition(current, tuning);
-    const across = (lineSpan.start + lineSpan.end) / 2;
-    const point = toPanelPoint({ along, across }, layout);
-    return { opacity: 0.55, transform: toTranslation(point) };
+    const state = dot.get();
+    return state === null
+      ? { opacity: 0 }
+      : { opacity: 0.55, transform: toTranslation(state.lineCenter) };
   });
 
-  const glowStyle = useAnimatedStyle(() => ({
-    transform: [{ scale: (1 + (finger.get()?.gain ?? 0)) / 2 }],
+  const glowStyle = useAnimatedStyle(() => {
+    const state = dot.get();
+    return state === null
+      ? { opacity: 0 }
+      : {
+          opacity: 1,
+          transform: [
+            ...toTranslation(state.center),
+            { scale: state.glowScale },
+          ],
+        };
+  });
+
+  const dotStyle = useAnimatedStyle(() => {
+    const state = dot.get();
+    return state === null
+      ? { opacity: 0 }
+      : { opacity: 1, transform: toTranslation(state.center) };
+  });
+
+  const ringStyle = useAnimatedStyle(() => ({
+    opacity: dot.get()?.isInTune ? 1 : 0.28,
   }));
-
-  const ringStyle = useAnimatedStyle(() => {
-    const { cents } = findNearestNote(finger.get()?.outputMidi ?? 0);
-    return { opacity: Math.abs(cents) <= IN_TUNE_TOLERANCE_CENTS ? 1 : 0.28 };
-  });
 
   return (
     <>
       <Animated.View
         style={[createPitchLineStyle(layout, color), pitchLineStyle]}
       />
+      <Animated.View style={[styles.glow, glowStyle]}>
+        <RadialGlow size={GLOW_SIZE} color={color} centerOpacity={0.7} />
+      </Animated.View>
       <Animated.View
         testID={`finger-dot-${slot}`}
         style={[styles.dot, dotStyle]}
       >
-        <Animated.View style={[styles.glow, glowStyle]}>
-          <RadialGlow size={GLOW_SIZE} color={color} centerOpacity={0.7} />
-        </Animated.View>
         <Animated.View
           style={[styles.ring, { borderColor: color }, ringStyle]}
         />
-        <Svg
-          width={DOT_SIZE}
-          height={DOT_SIZE}
-          viewBox="-1 -1 2 2"
-          style={styles.core}
-        >
+        <Svg width={DOT_SIZE} height={DOT_SIZE} viewBox="-1 -1 2 2">
           <Circle r={1} fill={color} />
           <Circle r={0.46} fill={COLORS.textPrimary} />
         </Svg>

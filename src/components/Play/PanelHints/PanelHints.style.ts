@@ -15,7 +15,7 @@ export default StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   sideEdges: {
     position: 'absolute',
-    top: '25%',
+    top: '50%',
     left: 48,
     right: 14,
     height: 0,

@@ -4,7 +4,7 @@ import { createCenteredStyle } from '../../../utils/panelGeometry';
 import { READOUT_HEIGHT, READOUT_WIDTH } from '../../../utils/readoutLayout';
 
 export default StyleSheet.create({
-  pill: createCenteredStyle(READOUT_WIDTH, READOUT_HEIGHT),
+  pill: { ...createCenteredStyle(READOUT_WIDTH, READOUT_HEIGHT), zIndex: 2 },
   text: {
     ...TYPOGRAPHY.button,
     position: 'absolute',

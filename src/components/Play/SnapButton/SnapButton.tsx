@@ -21,7 +21,7 @@ export default function SnapButton({
     <RoundButton
       accessibilityLabel={t('snap')}
       accessibilityHint={t('snapHint')}
-      isChecked={isEnabled}
+      isSelected={isEnabled}
       isHighlighted={isEnabled}
       onPress={() => setEnabled(!isEnabled)}
       contentStyle={hasLabel && styles.labeledContent}

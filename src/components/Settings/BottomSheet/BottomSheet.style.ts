@@ -25,7 +25,6 @@ const fade: ViewStyle = {
 export default StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.backdrop },
-  fill: { flex: 1 },
   sheet: {
     flexShrink: 1,
     width: '100%',

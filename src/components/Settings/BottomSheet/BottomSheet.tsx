@@ -1,6 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, Text, useWindowDimensions, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { Text, useWindowDimensions, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  useTapGesture,
+} from 'react-native-gesture-handler';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -56,6 +60,11 @@ export default function BottomSheet({
     );
   }
 
+  const backdropGesture = useTapGesture({
+    testID: 'sheet-backdrop-gesture',
+    onActivate: closeSheet,
+  });
+
   const dragGesture = usePanGesture({
     testID: 'sheet-drag-gesture',
     onUpdate: ({ translationY }) => {
@@ -88,14 +97,9 @@ export default function BottomSheet({
       aria-modal
       onAccessibilityEscape={closeSheet}
     >
-      <Animated.View style={[styles.backdrop, backdropStyle]} aria-hidden>
-        <Pressable
-          testID="sheet-backdrop"
-          tabIndex={-1}
-          onPress={closeSheet}
-          style={styles.fill}
-        />
-      </Animated.View>
+      <GestureDetector gesture={backdropGesture}>
+        <Animated.View style={[styles.backdrop, backdropStyle]} />
+      </GestureDetector>
       <Animated.View
         style={[styles.sheet, isLandscape && styles.wideSheet, sheetStyle]}
       >

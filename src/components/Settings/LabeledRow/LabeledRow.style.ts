@@ -13,7 +13,7 @@ export default StyleSheet.create({
   },
   title: {
     flexGrow: 1,
-    maxWidth: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import IconTile, { type IconTileProps } from '../IconTile/IconTile';
 import styles from './LabeledRow.style';
 
@@ -12,14 +12,17 @@ interface LabeledRowProps extends RowLabelProps {
   children: ReactNode;
 }
 
+const MIN_TITLE_WIDTH = 110;
+
 export default function LabeledRow({
   Icon,
   label,
   children,
 }: LabeledRowProps): ReactElement {
+  const flexBasis = MIN_TITLE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
-      <View style={styles.title}>
+      <View style={[styles.title, { flexBasis }]}>
         <IconTile Icon={Icon} />
         <Text style={styles.label}>{label}</Text>
       </View>

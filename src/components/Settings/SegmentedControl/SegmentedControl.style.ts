@@ -10,8 +10,7 @@ export default StyleSheet.create({
     borderRadius: RADII.panel,
     backgroundColor: COLORS.well,
   },
-  segment: { flexGrow: 1 },
-  segmentContent: { paddingHorizontal: 4 },
+
   label: {
     ...TYPOGRAPHY.smallButton,
     fontWeight: '700',

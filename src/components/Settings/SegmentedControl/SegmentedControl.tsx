@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text, View } from 'react-native';
 import ControlSurface from '../../ui/ControlSurface/ControlSurface';
-import SpringButton from '../../ui/SpringButton/SpringButton';
+import RadioOption from '../RadioOption/RadioOption';
 import styles from './SegmentedControl.style';
 
 interface SegmentedControlProps<Value> {
@@ -26,20 +26,17 @@ export default function SegmentedControl<Value>({
       {options.map(option => {
         const isSelected = option.value === selectedValue;
         return (
-          <SpringButton
+          <RadioOption
             key={option.label}
-            role="radio"
             accessibilityLabel={option.accessibilityLabel}
             isChecked={isSelected}
             onPress={() => onSelect(option.value)}
-            style={styles.segment}
-            contentStyle={styles.segmentContent}
           >
             {isSelected && <ControlSurface variant="primary" />}
             <Text style={[styles.label, isSelected && styles.selectedLabel]}>
               {option.label}
             </Text>
-          </SpringButton>
+          </RadioOption>
         );
       })}
     </View>

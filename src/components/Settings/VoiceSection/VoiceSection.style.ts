@@ -5,14 +5,15 @@ import { TYPOGRAPHY } from '../../../constants/typography';
 
 export default StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  option: { flexGrow: 1, minWidth: '30%', borderRadius: RADII.card },
-  selected: { boxShadow: GLOWS.primary },
-  optionContent: {
+  option: {
+    flexBasis: '30%',
     gap: SPACING.xs,
-    paddingHorizontal: SPACING.xs,
     paddingTop: SPACING.lg,
     paddingBottom: SPACING.md,
+    borderRadius: RADII.card,
   },
+  wideOption: { flexBasis: '45%' },
+  selected: { boxShadow: GLOWS.primary },
   check: { position: 'absolute', top: 7, right: 8 },
   name: { ...TYPOGRAPHY.smallButton, fontWeight: '700' },
 });

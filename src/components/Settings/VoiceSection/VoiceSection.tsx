@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Text, View } from 'react-native';
+import { Text, useWindowDimensions, View } from 'react-native';
 import CheckIcon from '../../../assets/icons/CheckIcon';
 import VoiceWaveformIcon from '../../../assets/icons/VoiceWaveformIcon';
 import { COLORS } from '../../../constants/colors';
@@ -9,14 +9,18 @@ import { useServices, useStores } from '../../../hooks/useAppContext';
 import { useSetting } from '../../../hooks/useSetting';
 import { VOICE_IDS, type VoiceId } from '../../../types/voice.type';
 import ControlSurface from '../../ui/ControlSurface/ControlSurface';
-import SpringButton from '../../ui/SpringButton/SpringButton';
+import RadioOption from '../RadioOption/RadioOption';
 import SettingsSection from '../SettingsSection/SettingsSection';
 import styles from './VoiceSection.style';
+
+const MAX_FONT_SCALE_FOR_THREE_COLUMNS = 1.2;
 
 export default function VoiceSection(): ReactElement {
   const { t } = useTranslation();
   const { audioEngine } = useServices();
   const { audioStatus } = useStores();
+  const hasLargeText =
+    useWindowDimensions().fontScale > MAX_FONT_SCALE_FOR_THREE_COLUMNS;
   const [selectedVoiceId, setVoiceId] = useSetting('voiceId');
 
   async function selectVoice(voiceId: VoiceId): Promise<void> {
@@ -29,15 +33,17 @@ export default function VoiceSection(): ReactElement {
   function renderOption(voiceId: VoiceId): ReactElement {
     const isSelected = voiceId === selectedVoiceId;
     return (
-      <SpringButton
+      <RadioOption
         key={voiceId}
-        role="radio"
         accessibilityLabel={t(voiceId)}
         accessibilityHint={t('voiceHint')}
         isChecked={isSelected}
         onPress={() => selectVoice(voiceId)}
-        style={[styles.option, isSelected && styles.selected]}
-        contentStyle={styles.optionContent}
+        style={[
+          styles.option,
+          hasLargeText && styles.wideOption,
+          isSelected && styles.selected,
+        ]}
       >
         <ControlSurface
           variant={isSelected ? 'primary' : 'neutral'}
@@ -53,7 +59,7 @@ export default function VoiceSection(): ReactElement {
           color={isSelected ? COLORS.textPrimary : COLORS.textHighlight}
         />
         <Text style={styles.name}>{t(voiceId)}</Text>
-      </SpringButton>
+      </RadioOption>
     );
   }
 

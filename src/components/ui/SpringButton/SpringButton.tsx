@@ -9,9 +9,8 @@ export interface SpringButtonProps {
   accessibilityLabel: string;
   accessibilityHint?: string;
   accessibilityValue?: { text: string };
-  role?: 'button' | 'radio';
-  /** For a radio or a toggle button. */
-  isChecked?: boolean;
+  /** For a toggle button. */
+  isSelected?: boolean;
   isDisabled?: boolean;
   onPress: () => void;
   onLongPress?: () => void;
@@ -30,8 +29,7 @@ const LONG_PRESS_DELAY_MS = 400;
  * while another finger is down; a non-exclusive `Touchable` does.
  */
 export default function SpringButton({
-  role = 'button',
-  isChecked,
+  isSelected,
   isDisabled = false,
   onPressOut,
   style,
@@ -50,14 +48,9 @@ export default function SpringButton({
       <Touchable
         {...touchableProps}
         accessible
-        role={role}
-        // On iOS, `Touchable` reports `selected` and ignores `checked`.
-        accessibilityState={{
-          checked: isChecked,
-          selected: isChecked,
-          disabled: isDisabled,
-        }}
-        aria-checked={isChecked}
+        role="button"
+        accessibilityState={{ selected: isSelected, disabled: isDisabled }}
+        aria-selected={isSelected}
         aria-disabled={isDisabled}
         disabled={isDisabled}
         exclusive={false}
