@@ -1,7 +1,9 @@
 import { VOICE_IDS } from '../../src/types/voice.type';
 import { createNote, renderEvents } from '../support/EnginePlayer';
 import {
+  computeSpread,
   convertGainToDb,
+  createRange,
   findOnsetMs,
   measurePeak,
   measureRmsDb,
@@ -47,6 +49,19 @@ describe.each(VOICE_IDS)('%s', voiceId => {
 
     expect(measureRmsDb(signal)).toBeGreaterThan(-24);
   });
+});
+
+test('a repeated Glass note has the same level at any phase of the previous tail', () => {
+  const levelsDb = createRange(100, 114, 2).map(startMs => {
+    const events = [
+      ...createNote(60, { endMs: 90 }),
+      ...createNote(60, { startMs }),
+    ];
+    const signal = renderEvents(events, 200, { voiceId: 'glass' });
+    return measureRmsDb(sliceSignal(signal, startMs + 20, startMs + 70));
+  });
+
+  expect(computeSpread(levelsDb)).toBeLessThan(0.5);
 });
 
 test('Glass has the longest release', () => {

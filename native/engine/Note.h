@@ -26,6 +26,7 @@ class Note {
   /// Attacks again in `voice`, keeping the pitch, the phase and the vibrato.
   void restart(const Voice& voice, const BlockContext& context) noexcept;
 
+  float getMidi() const noexcept { return pitch_.getTarget(); }
   bool isHeldBy(int slot) const noexcept { return isHeld_ && slot_ == slot; }
   bool isHeld() const noexcept { return isHeld_; }
   bool isFadingOut() const noexcept { return envelope_.isFadingOut(); }

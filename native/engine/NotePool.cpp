@@ -1,6 +1,7 @@
 #include "engine/NotePool.h"
 
 #include <algorithm>
+#include <cmath>
 
 namespace glowstring {
 
@@ -10,6 +11,7 @@ namespace {
 constexpr int kMaxRingingNoteCount = 8;
 /// The held and ringing notes, and as many again that are fading out.
 constexpr int kNoteCapacity = 2 * (kSlotCount + kMaxRingingNoteCount);
+constexpr float kUnisonSemitones = 0.5F;
 
 bool isRinging(const Note& note) {
   return !note.isHeld() && !note.isFadingOut();
@@ -24,6 +26,7 @@ NotePool::NotePool() {
 void NotePool::startNote(const Voice& voice, const Message& message, int frameOffset,
                          const BlockContext& context) noexcept {
   releaseNote(message.slot);
+  dampUnisonNotes(message.midi);
   if (std::count_if(notes_.begin(), notes_.end(), isRinging) >= kMaxRingingNoteCount) {
     std::find_if(notes_.begin(), notes_.end(), isRinging)->fadeOut();
   }
@@ -79,6 +82,15 @@ Note* NotePool::findHeldNote(int slot) noexcept {
     }
   }
   return nullptr;
+}
+
+/// A tail at the pitch of a new note would reinforce or cancel it, depending on their phases.
+void NotePool::dampUnisonNotes(float midi) noexcept {
+  for (Note& note : notes_) {
+    if (!note.isHeld() && std::abs(note.getMidi() - midi) < kUnisonSemitones) {
+      note.fadeOut();
+    }
+  }
 }
 
 void NotePool::addNote(const Note& note) noexcept {

@@ -33,6 +33,7 @@ class NotePool {
 
  private:
   Note* findHeldNote(int slot) noexcept;
+  void dampUnisonNotes(float midi) noexcept;
   void addNote(const Note& note) noexcept;
 
   std::vector<Note> notes_;  ///< Oldest first. It never outgrows its initial capacity.

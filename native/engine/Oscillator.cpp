@@ -31,8 +31,8 @@ float getFraction(std::uint32_t phase) {
   return static_cast<float>(static_cast<std::int32_t>(phase & kFractionMask)) / (kFractionMask + 1);
 }
 
-float interpolate(float from, float to, float fraction) {
-  return from + fraction * (to - from);
+float interpolate(float start, float end, float fraction) {
+  return start + fraction * (end - start);
 }
 
 /// Adds one segment of `level` to `output` and returns the final phase. This is most of the
