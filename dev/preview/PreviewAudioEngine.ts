@@ -51,13 +51,12 @@ export default class PreviewAudioEngine implements AudioEngine {
   }
 
   async start(): Promise<void> {
-    if (this.localEngine.isStreamOpen) {
-      return;
+    if (!this.localEngine.isStreamOpen) {
+      this.localEngine.openStream(this.context.sampleRate);
+      this.postCall('openStream', this.context.sampleRate);
+      this.routeChanges.emit({ isBluetooth: false });
     }
-    this.localEngine.openStream(this.context.sampleRate);
-    this.postCall('openStream', this.context.sampleRate);
     await this.node;
-    this.routeChanges.emit({ isBluetooth: false });
   }
 
   stop(): void {
