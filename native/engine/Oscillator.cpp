@@ -51,14 +51,20 @@ std::uint32_t addLevel(const Wavetable::MipLevel& level, PhaseRamp ramp, Spectru
       std::memcpy(&neighbors[lane], &level[ramp.phase >> kFractionBitCount], sizeof(Neighbors));
     }
 
+    std::array<float, kLaneCount> samples;
     for (int lane = 0; lane < kLaneCount; ++lane) {
       const auto& [left, right] = neighbors[lane];
       const float fraction = getFraction(phases[lane]);
       const float progress = kRampProgress<kSegmentFrameCount>[firstFrame + lane];
-      output[firstFrame + lane] += interpolate(left.dark, right.dark, fraction) *
-                                       interpolate(startGains.dark, endGains.dark, progress) +
-                                   interpolate(left.bright, right.bright, fraction) *
-                                       interpolate(startGains.bright, endGains.bright, progress);
+      samples[lane] = interpolate(left.dark, right.dark, fraction) *
+                          interpolate(startGains.dark, endGains.dark, progress) +
+                      interpolate(left.bright, right.bright, fraction) *
+                          interpolate(startGains.bright, endGains.bright, progress);
+    }
+
+    // Stored last: Clang does not vectorize table reads across a store that might alias them.
+    for (int lane = 0; lane < kLaneCount; ++lane) {
+      output[firstFrame + lane] += samples[lane];
     }
   }
   return ramp.phase;
