@@ -10,7 +10,7 @@ export default StyleSheet.create({
   },
   sideBySide: { flexDirection: 'row' },
   column: { gap: SPACING.lg },
-  leftColumn: { flex: 1 },
+  leftColumn: { flexBasis: '50%', flexShrink: 1 },
   // Wide enough for a label beside a stepper on the smallest phone.
-  rightColumn: { flex: 1, minWidth: 284 },
+  rightColumn: { flexBasis: '50%', flexShrink: 1, minWidth: 284 },
 });

@@ -15,10 +15,10 @@ export default StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   sideEdges: {
     position: 'absolute',
-    top: '50%',
+    top: 0,
+    bottom: 0,
     left: 48,
     right: 14,
-    height: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',

@@ -33,9 +33,12 @@ export default function PitchReadout({
       : { opacity: 1, transform: toTranslation(readout.center) };
   });
 
-  const textProps = useAnimatedProps<TextInputProps & { text: string }>(() => ({
-    text: readouts.get().find(candidate => candidate.slot === slot)?.text ?? '',
-  }));
+  const textProps = useAnimatedProps<TextInputProps & { text: string }>(() => {
+    const text =
+      readouts.get().find(candidate => candidate.slot === slot)?.text ?? '';
+    // Reanimated hands settled props to React, where `TextInput` ignores `text`.
+    return { text, defaultValue: text };
+  });
 
   return (
     <Animated.View style={[styles.pill, pillStyle]}>

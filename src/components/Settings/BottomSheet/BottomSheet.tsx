@@ -94,7 +94,7 @@ export default function BottomSheet({
   return (
     <View
       style={[styles.container, createMarginStyle(insets, isLandscape)]}
-      aria-modal
+      accessibilityViewIsModal
       onAccessibilityEscape={closeSheet}
     >
       <GestureDetector gesture={backdropGesture}>

@@ -3,7 +3,6 @@ import { SPACING, TOUCH_TARGET_SIZE } from '../../../constants/metrics';
 
 export default StyleSheet.create({
   option: {
-    flexGrow: 1,
     minWidth: TOUCH_TARGET_SIZE,
     minHeight: TOUCH_TARGET_SIZE,
     alignItems: 'center',

@@ -11,6 +11,7 @@ export default StyleSheet.create({
     backgroundColor: COLORS.well,
   },
 
+  fullWidthOption: { flexGrow: 1 },
   label: {
     ...TYPOGRAPHY.smallButton,
     fontWeight: '700',

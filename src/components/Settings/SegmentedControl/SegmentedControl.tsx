@@ -9,6 +9,8 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string; accessibilityLabel: string }[];
   selectedValue: Value;
   onSelect: (value: Value) => void;
+  /** Whether the options share the width of the parent. */
+  isFullWidth?: boolean;
 }
 
 export default function SegmentedControl<Value>({
@@ -16,6 +18,7 @@ export default function SegmentedControl<Value>({
   options,
   selectedValue,
   onSelect,
+  isFullWidth = false,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
     <View
@@ -31,6 +34,7 @@ export default function SegmentedControl<Value>({
             accessibilityLabel={option.accessibilityLabel}
             isChecked={isSelected}
             onPress={() => onSelect(option.value)}
+            style={isFullWidth && styles.fullWidthOption}
           >
             {isSelected && <ControlSurface variant="primary" />}
             <Text style={[styles.label, isSelected && styles.selectedLabel]}>

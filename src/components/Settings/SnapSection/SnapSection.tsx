@@ -34,6 +34,7 @@ export default function SnapSection(): ReactElement {
           }))}
           selectedValue={scale}
           onSelect={setScale}
+          isFullWidth
         />
         <LabeledRow Icon={TuningForkIcon} label={t('rootNote')}>
           <Stepper

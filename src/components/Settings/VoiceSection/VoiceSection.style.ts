@@ -6,6 +6,7 @@ import { TYPOGRAPHY } from '../../../constants/typography';
 export default StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
+    flexGrow: 1,
     flexBasis: '30%',
     gap: SPACING.xs,
     paddingTop: SPACING.lg,

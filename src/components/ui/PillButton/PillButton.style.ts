@@ -7,6 +7,8 @@ export default StyleSheet.create({
   button: { borderRadius: RADII.round },
   glow: { boxShadow: GLOWS.primary },
   content: {
+    // Yoga would grow it to all the height offered to the button.
+    flexGrow: 0,
     flexDirection: 'row',
     gap: SPACING.sm,
     minHeight: 48,
