@@ -4,6 +4,13 @@ import which from 'which';
 const PREVIEW_URL = 'http://localhost:4173';
 const VITE_CONFIG = '--config dev/preview/vite.config.mts';
 
+function createLaunchOptions(...extraArguments: string[]) {
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+    args: ['--autoplay-policy=no-user-gesture-required', ...extraArguments],
+  };
+}
+
 export default defineConfig({
   timeout: 90_000,
   // Parallel browsers would compete for the CPU with the real-time audio.
@@ -15,10 +22,7 @@ export default defineConfig({
     viewport: { width: 390, height: 844 },
     hasTouch: true,
     actionTimeout: 15_000,
-    launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--autoplay-policy=no-user-gesture-required'],
-    },
+    launchOptions: createLaunchOptions(),
   },
   webServer: {
     command: `vite build ${VITE_CONFIG} --logLevel error && vite preview ${VITE_CONFIG}`,
@@ -33,6 +37,14 @@ export default defineConfig({
       fullyParallel: true,
       use: { deviceScaleFactor: 2 },
     },
-    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      use: {
+        launchOptions: createLaunchOptions(
+          '--js-flags=--no-opt --no-maglev --no-sparkplug',
+        ),
+      },
+    },
   ],
 });

@@ -24,9 +24,13 @@ export async function advanceFrame() {
 
 export async function resizePanel(size = PANEL_SIZE) {
   await act(async () =>
-    fireEvent(screen.getByTestId('string-surface'), 'layout', {
-      nativeEvent: { layout: size },
-    }),
+    fireEvent(
+      screen.getByTestId('string-surface', { includeHiddenElements: true }),
+      'layout',
+      {
+        nativeEvent: { layout: size },
+      },
+    ),
   );
   await advanceFrame();
 }

@@ -36,6 +36,8 @@ const services: AppServices = {
 
 discardRetargetedClicks();
 
+// The launch benchmark starts here, after the sample loops have been generated.
+performance.mark('launch');
 AppRegistry.registerComponent(appName, () => App);
 AppRegistry.runApplication(appName, {
   rootTag: document.getElementById('root'),

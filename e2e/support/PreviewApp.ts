@@ -4,10 +4,12 @@ import {
   type CDPSession,
   type Page,
 } from '@playwright/test';
+import { enableAudioCapture } from './audioCapture';
 import Touchscreen from './Touchscreen';
 
 const STRING_INSET = 24;
 const BUTTON_POINTER_ID = 9;
+const SLIDER_THUMB_SIZE = 20;
 const TRANSITION_MS = 350;
 
 /** Operates the preview as a player does. */
@@ -83,6 +85,23 @@ export class PreviewApp {
     await this.closeSettings();
   }
 
+  /** Drags a slider in the Settings sheet to `fraction` of its range. */
+  async setSlider(label: string, fraction: number) {
+    await this.tapAndSettle('Settings');
+    const { x, y, width, height } = await this.page
+      .getByLabel(label)
+      .boundingBox();
+    const start = { id: 0, x: x + width / 2, y: y + height / 2 };
+    await this.touchscreen.press(start);
+    const travel = width - SLIDER_THUMB_SIZE;
+    await this.touchscreen.move({
+      ...start,
+      x: start.x + (fraction - 0.5) * travel,
+    });
+    await this.touchscreen.lift(0);
+    await this.closeSettings();
+  }
+
   async closeSettings() {
     await this.tap('Close settings');
     await expect(this.page.getByLabel('Close settings')).toBeHidden();
@@ -132,6 +151,7 @@ export const test = baseTest.extend<{ app: PreviewApp }>({
         problems.push(message.text());
       }
     });
+    await enableAudioCapture(page);
     await runTest(new PreviewApp(page, await context.newCDPSession(page)));
     expect(problems).toEqual([]);
   },

@@ -1,0 +1,153 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import {
+  emitAppState,
+  pressRecordButton,
+  resizePanel,
+} from '../support/renderApp';
+
+const pick = (values, choice) => values[choice % values.length];
+
+/** Some of these touches are outside the panel. */
+function createTouch(id, choice) {
+  return { id, x: (choice % 331) - 10, y: (choice % 673) - 10 };
+}
+
+function isReachable(session, label) {
+  return session.getTopLayer().queryByLabelText(label) !== null;
+}
+
+async function pressIfReachable(session, label) {
+  const control = session
+    .getTopLayer()
+    .queryByRole('button', { name: label, disabled: false });
+  if (control !== null) {
+    await act(async () => fireEvent.press(control));
+  }
+}
+
+/** `perform` receives the session and a random natural number. */
+export const ACTIONS = {
+  pressFinger: {
+    weight: 16,
+    perform: async (session, choice) => {
+      if (isReachable(session, 'String')) {
+        await session.app.string.press(createTouch(choice % 5, choice));
+      }
+    },
+  },
+  moveFingers: {
+    weight: 14,
+    perform: ({ app }, choice) =>
+      app.string.move(
+        ...app.string.touchIds.map(id => createTouch(id, choice + 97 * id)),
+      ),
+  },
+  liftFinger: {
+    weight: 14,
+    perform: ({ app }, choice) =>
+      app.string.lift(pick(app.string.touchIds, choice) ?? 0),
+  },
+  cancelTouches: { weight: 1, perform: ({ app }) => app.string.cancel() },
+  pressControl: {
+    weight: 18,
+    perform: (session, choice) => session.pressReachableControl(choice),
+  },
+  pressRecord: {
+    weight: 5,
+    perform: session =>
+      isReachable(session, /^(Record|Stop)$/) && pressRecordButton(),
+  },
+  saveLoop: {
+    weight: 4,
+    perform: async (session, choice) => {
+      await pressIfReachable(session, 'Save loop');
+      const input = screen.queryByTestId('loop-name-input');
+      if (input !== null) {
+        fireEvent.changeText(
+          input,
+          pick(['Riff', ' riff ', '', '🎸'.repeat(40), '{{name}}'], choice),
+        );
+        await pressIfReachable(session, 'Save');
+      }
+    },
+  },
+  closeSettings: {
+    weight: 4,
+    perform: session => pressIfReachable(session, 'Close settings'),
+  },
+  wait: {
+    weight: 12,
+    perform: (session, choice) => session.renderAudio(choice % 700),
+  },
+  settle: { weight: 2, perform: session => session.checkNoNoteIsStuck() },
+  rotate: {
+    weight: 1,
+    perform: async (_, choice) => {
+      const [width, height] = pick(
+        [
+          [390, 844],
+          [844, 390],
+        ],
+        choice,
+      );
+      act(() =>
+        Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }),
+      );
+      await resizePanel({ width: width - 24, height: height - 150 });
+    },
+  },
+  interrupt: {
+    weight: 1,
+    perform: ({ engine }, choice) =>
+      act(async () =>
+        engine.emitInterruption(
+          pick(['audioFocusLoss', 'headphonesRemoved'], choice),
+        ),
+      ),
+  },
+  leaveAndReturn: {
+    weight: 1,
+    perform: async (session, choice) => {
+      await emitAppState(pick(['inactive', 'background'], choice));
+      await session.renderAudio(100);
+      await emitAppState('active');
+    },
+  },
+  changeRoute: {
+    weight: 1,
+    perform: ({ engine }, choice) => {
+      engine.sampleRateHz = pick([16_000, 44_100, 48_000], choice);
+      return act(async () =>
+        engine.emitRouteChange({ isBluetooth: choice % 2 === 0 }),
+      );
+    },
+  },
+  failOutput: {
+    weight: 1,
+    perform: ({ engine }, choice) => {
+      engine.shouldFailOnStart = choice % 4 === 0;
+      return act(async () => engine.emitOutputFailure());
+    },
+  },
+  failStorage: {
+    weight: 2,
+    perform: ({ storage }, choice) =>
+      storage.failMethod(
+        pick(
+          [
+            'getItem',
+            'setItem',
+            'setMany',
+            'removeItem',
+            null,
+            null,
+            null,
+            null,
+          ],
+          choice,
+        ),
+      ),
+  },
+  restart: { weight: 1, perform: session => session.launchApp() },
+};
