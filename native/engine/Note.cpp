@@ -47,7 +47,7 @@ void Note::restart(const Voice& voice, const BlockContext& context) noexcept {
 }
 
 void Note::renderSegment(const BlockContext& context, float volume, Segment output) noexcept {
-  const auto elapsedMs = context.segmentMs;
+  const float elapsedMs = context.segmentMs;
   const float midi = pitch_.advance(elapsedMs);
   const float gain = gain_.advance(elapsedMs);
   const float vibratoCents = vibrato_.advance(pitch_.getTarget(), context);

@@ -84,14 +84,13 @@ Oscillator::Oscillator(const Wavetable& wavetable, float midi, double sampleRate
 void Oscillator::setWavetable(const Wavetable& wavetable) noexcept {
   wavetable_ = &wavetable;
   gains_ = {};
-  levelIndex_ = 0;
-  levelIndex_ = selectLevel(increment_);
+  levelIndex_ = selectLevel(increment_, 0);
 }
 
 void Oscillator::render(float midi, SpectrumPair gains, Segment output) noexcept {
   const std::int32_t increment = computeIncrement(midi);
   const PhaseRamp ramp{phase_, increment_, (increment - increment_) / kSegmentFrameCount};
-  const int levelIndex = selectLevel(std::max(increment, increment_));
+  const int levelIndex = selectLevel(std::max(increment, increment_), levelIndex_);
   if (levelIndex != levelIndex_) {
     // Crossfade: the previous level fades out here, and the new one fades in below.
     addLevel(wavetable_->getLevel(levelIndex_), ramp, gains_, {}, output);
@@ -108,12 +107,12 @@ std::int32_t Oscillator::computeIncrement(float midi) const noexcept {
   return static_cast<std::int32_t>(std::min(increment, kMaxIncrement));
 }
 
-/// Returns the richest level that does not alias, searching from the current one.
-int Oscillator::selectLevel(std::int32_t increment) const noexcept {
+/// Returns the richest level that does not alias, searching from `startIndex`.
+int Oscillator::selectLevel(std::int32_t increment, int startIndex) const noexcept {
   const auto isAliasFree = [this, increment](int index) {
     return std::int64_t{increment} * Wavetable::kHarmonicCounts[index] <= maxHarmonicIncrement_;
   };
-  int index = levelIndex_;
+  int index = startIndex;
   while (index + 1 < wavetable_->getLevelCount() && isAliasFree(index + 1)) {
     ++index;
   }

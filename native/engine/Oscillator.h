@@ -21,7 +21,7 @@ class Oscillator {
 
  private:
   std::int32_t computeIncrement(float midi) const noexcept;
-  int selectLevel(std::int32_t increment) const noexcept;
+  int selectLevel(std::int32_t increment, int startIndex) const noexcept;
 
   const Wavetable* wavetable_;
   float incrementAtA4_;

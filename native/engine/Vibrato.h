@@ -31,7 +31,7 @@ class Vibrato {
 };
 
 inline float Vibrato::advance(float midi, const BlockContext& context) noexcept {
-  const auto elapsedMs = context.segmentMs;
+  const float elapsedMs = context.segmentMs;
   msSinceRecord_ += elapsedMs;
   if (msSinceRecord_ >= kHistoryIntervalMs) {
     msSinceRecord_ -= kHistoryIntervalMs;
