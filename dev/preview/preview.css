@@ -27,3 +27,8 @@ body,
 input {
   outline: none;
 }
+
+/* React Native's default. */
+svg {
+  flex-shrink: 0;
+}

@@ -52,14 +52,18 @@ export default class LoopRecorder {
     if (lengthMs < MIN_LOOP_LENGTH_MS) {
       return null;
     }
-    const events = this.events.filter(({ tMs }) => tMs < lengthMs);
-    const finalEventBySlot = new Map<number, LoopEvent>();
-    events.forEach(event => finalEventBySlot.set(event.slot, event));
-    finalEventBySlot.forEach(event => {
-      if (event.type !== 'off') {
-        events.push({ ...event, tMs: lengthMs, type: 'off' });
+    // Playback waits for this, so it searches from the end instead of filtering.
+    const events = this.events.slice();
+    while (events[events.length - 1].tMs >= lengthMs) {
+      events.pop();
+    }
+    const newestFirst = events.slice().reverse();
+    for (const slot of this.lastEventBySlot.keys()) {
+      const finalEvent = newestFirst.find(event => event.slot === slot);
+      if (finalEvent !== undefined && finalEvent.type !== 'off') {
+        events.push({ ...finalEvent, tMs: lengthMs, type: 'off' });
       }
-    });
+    }
     return { lengthMs, voiceId: this.voiceId, events };
   }
 }

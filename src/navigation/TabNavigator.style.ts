@@ -1,6 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-export const TAB_BAR_HEIGHTS = { portrait: 56, landscape: 45 };
+/** Without the bottom safe area. In portrait the label has its own line. */
+export function getTabBarHeight(
+  isLandscape: boolean,
+  fontScale: number,
+): number {
+  return isLandscape ? 45 : 40 + 16 * fontScale;
+}
 
 export default StyleSheet.create({
   label: { fontSize: 12, fontWeight: '700' },

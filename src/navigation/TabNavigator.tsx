@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import RepeatIcon from '../assets/icons/RepeatIcon';
 import WaveIcon from '../assets/icons/WaveIcon';
@@ -10,7 +11,7 @@ import { useIsLandscape } from '../hooks/useIsLandscape';
 import LoopsScreen from '../screens/LoopsScreen/LoopsScreen';
 import PlayScreen from '../screens/PlayScreen/PlayScreen';
 import type { TabRoutes } from '../types/navigation.type';
-import styles, { TAB_BAR_HEIGHTS } from './TabNavigator.style';
+import styles, { getTabBarHeight } from './TabNavigator.style';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -20,7 +21,7 @@ export default function TabNavigator(): ReactElement {
   const { activeVoices, looper } = useStores();
   const isLandscape = useIsLandscape();
   const insets = useSafeAreaInsets();
-  const height = TAB_BAR_HEIGHTS[isLandscape ? 'landscape' : 'portrait'];
+  const height = getTabBarHeight(isLandscape, useWindowDimensions().fontScale);
 
   return (
     <Tab.Navigator

@@ -19,7 +19,7 @@ const FINGER_CLEARANCE = {
   y: READOUT_HEIGHT / 2 + FINGER_RADIUS,
 };
 /** The distance that a readout moves, at most, to avoid being under a finger. */
-const COVERED_BY_FINGER_COST = 200;
+const COVERED_BY_FINGER_COST = 400;
 
 function clampToPanel({ x, y }: Point, layout: PanelLayout): Point {
   'worklet';
@@ -71,34 +71,35 @@ function findReadoutCenter(
     { x: finger.x, y: finger.y - HEIGHT_ABOVE_FINGER },
     layout,
   );
-  const getCost = (point: Point): number => {
-    if (overlapsAny(point, readouts, READOUT_CLEARANCE)) {
-      return Infinity;
-    }
-    const isCovered = overlapsAny(point, fingers, FINGER_CLEARANCE);
-    // The hand is below the finger, so a readout moves sideways before it moves down.
-    const distanceDown = Math.max(point.y - finger.y, 0);
-    return (
-      Math.hypot(point.x - preferred.x, point.y - preferred.y) +
-      2 * distanceDown +
-      (isCovered ? COVERED_BY_FINGER_COST : 0)
-    );
-  };
-
-  let best = preferred;
-  let lowestCost = getCost(preferred);
-  if (lowestCost === 0) {
+  const coversReadout = (point: Point): boolean =>
+    overlapsAny(point, readouts, READOUT_CLEARANCE);
+  const coversFinger = (point: Point): boolean =>
+    overlapsAny(point, fingers, FINGER_CLEARANCE);
+  if (!coversReadout(preferred) && !coversFinger(preferred)) {
     return preferred;
   }
-  for (const detour of [
+
+  const candidates = [
+    preferred,
     ...listDetours(preferred, readouts, READOUT_CLEARANCE),
     ...listDetours(preferred, fingers, FINGER_CLEARANCE),
-  ]) {
-    const candidate = clampToPanel(detour, layout);
-    const cost = getCost(candidate);
-    if (cost < lowestCost) {
-      best = candidate;
-      lowestCost = cost;
+    ...listDetours(finger, [finger], FINGER_CLEARANCE),
+  ];
+  let best = preferred;
+  let lowestCost = Infinity;
+  for (const candidate of candidates) {
+    const point = clampToPanel(candidate, layout);
+    // The hand is below the finger, so a readout moves sideways before it moves down.
+    const distanceCost =
+      Math.hypot(point.x - preferred.x, point.y - preferred.y) +
+      2 * Math.max(point.y - finger.y, 0);
+    if (distanceCost < lowestCost && !coversReadout(point)) {
+      const cost =
+        distanceCost + (coversFinger(point) ? COVERED_BY_FINGER_COST : 0);
+      if (cost < lowestCost) {
+        best = point;
+        lowestCost = cost;
+      }
     }
   }
   return best;

@@ -20,7 +20,13 @@ export default function PanelHints({
     'looper',
     state => state.isWaitingForFirstNote,
   );
-  if (hasPlayed && !isWaitingForFirstNote) {
+  const isBannerShown = useAppStore(
+    'audioStatus',
+    state => state.status === 'unavailable',
+  );
+  const isToastShown = useAppStore('toast', state => state.toast !== null);
+  const isFirstTouchHintDue = !hasPlayed && !isBannerShown && !isToastShown;
+  if (!isFirstTouchHintDue && !isWaitingForFirstNote) {
     return null;
   }
 
@@ -28,7 +34,7 @@ export default function PanelHints({
   return (
     <View style={styles.overlay}>
       <HintDot layout={layout} />
-      {!hasPlayed && (
+      {!isWaitingForFirstNote && (
         <View
           style={isVertical ? styles.sideEdges : styles.topAndBottomEdges}
           aria-hidden

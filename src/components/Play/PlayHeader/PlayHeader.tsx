@@ -18,7 +18,8 @@ export default function PlayHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  const width = useWindowDimensions().width - insets.left - insets.right;
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = windowWidth - insets.left - insets.right;
   const isBarCentered = width >= MIN_WIDTH_FOR_CENTERED_BAR;
   const isSingleRow = useIsLandscape() || isBarCentered;
 
@@ -29,7 +30,9 @@ export default function PlayHeader(): ReactElement {
         {isSingleRow && <LooperBar />}
         <View style={[styles.buttons, isBarCentered && styles.flexible]}>
           <SnapButton
-            hasLabel={!isSingleRow || width >= MIN_WIDTH_FOR_SNAP_LABEL}
+            hasLabel={
+              !isSingleRow || width >= MIN_WIDTH_FOR_SNAP_LABEL * fontScale
+            }
           />
           <RoundButton
             accessibilityLabel={t('settings')}

@@ -12,6 +12,11 @@ export default StyleSheet.create({
     gap: SPACING.sm,
   },
   label: { ...TYPOGRAPHY.row, flexShrink: 1 },
-  value: { ...TYPOGRAPHY.rowTitle, fontSize: 15, color: COLORS.textHighlight },
+  value: {
+    ...TYPOGRAPHY.rowTitle,
+    flexShrink: 0,
+    fontSize: 15,
+    color: COLORS.textHighlight,
+  },
   slider: { height: TOUCH_TARGET_SIZE, marginTop: -6, marginBottom: -2 },
 });

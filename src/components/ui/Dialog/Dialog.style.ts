@@ -6,7 +6,7 @@ import { TYPOGRAPHY } from '../../../constants/typography';
 export default StyleSheet.create({
   card: {
     width: '100%',
-    maxWidth: 360,
+
     gap: SPACING.md,
     padding: 22,
     borderRadius: RADII.panel,

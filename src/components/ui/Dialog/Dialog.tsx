@@ -21,6 +21,7 @@ interface DialogProps {
   children: ReactNode;
 }
 
+const MAX_WIDTH = 360;
 const MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION = 360;
 
 /** The card of every dialog. `DialogHost` presents it. */
@@ -33,12 +34,19 @@ export default function Dialog({
   children,
 }: DialogProps): ReactElement {
   const entranceStyle = useEntranceStyle();
-  const { height } = useWindowDimensions();
+  const { height, fontScale } = useWindowDimensions();
   // A screen reader does not notice one dialog replacing another in a `Modal`.
   useAnnouncement(title);
   return (
-    <Animated.View style={[styles.card, style, entranceStyle]}>
-      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION && illustration}
+    <Animated.View
+      style={[
+        styles.card,
+        { maxWidth: MAX_WIDTH * fontScale },
+        style,
+        entranceStyle,
+      ]}
+    >
+      {height >= MIN_WINDOW_HEIGHT_FOR_ILLUSTRATION * fontScale && illustration}
       <Text role="heading" style={[styles.title, titleStyle]}>
         {title}
       </Text>

@@ -35,7 +35,7 @@ export default StyleSheet.create({
   },
   textArea: {
     flexShrink: 1,
-    maxWidth: 300,
+
     alignItems: 'center',
     gap: SPACING.sm,
   },

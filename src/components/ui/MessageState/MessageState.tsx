@@ -1,5 +1,5 @@
 import type { ComponentType, ReactElement, ReactNode } from 'react';
-import { ScrollView, Text, View } from 'react-native';
+import { ScrollView, Text, useWindowDimensions, View } from 'react-native';
 import type { IconProps } from '../../../assets/icons/StrokeIcon';
 import { COLORS, GRADIENTS } from '../../../constants/colors';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
@@ -15,6 +15,8 @@ interface MessageStateProps {
   children: ReactNode;
 }
 
+const MAX_TEXT_WIDTH = 300;
+
 /** Takes the place of a screen's content when it is empty or has failed. */
 export default function MessageState({
   Icon,
@@ -23,6 +25,7 @@ export default function MessageState({
   children,
 }: MessageStateProps): ReactElement {
   const isLandscape = useIsLandscape();
+  const { fontScale } = useWindowDimensions();
   return (
     <ScrollView
       contentContainerStyle={[styles.content, isLandscape && styles.row]}
@@ -42,7 +45,7 @@ export default function MessageState({
           </View>
         </View>
       </View>
-      <View style={styles.textArea}>
+      <View style={[styles.textArea, { maxWidth: MAX_TEXT_WIDTH * fontScale }]}>
         <Text style={styles.title}>{title}</Text>
         {message !== undefined && <Text style={styles.message}>{message}</Text>}
         <View style={styles.action}>{children}</View>

@@ -6,7 +6,7 @@ export default StyleSheet.create({
     position: 'absolute',
     left: SPACING.xl,
     right: SPACING.xl,
-    bottom: 52,
+    bottom: 40,
     alignItems: 'center',
     pointerEvents: 'none',
   },
