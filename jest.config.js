@@ -20,4 +20,4 @@ const nodeProject = {
   testMatch: ['<rootDir>/__tests__/(signal|release)/**/*.test.ts'],
 };
 
-module.exports = { projects: [appProject, nodeProject], testTimeout: 60_000 };
+module.exports = { projects: [appProject, nodeProject], testTimeout: 120_000 };

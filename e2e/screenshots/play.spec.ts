@@ -95,3 +95,16 @@ captureOnEachDevice('Settings and the banner', async (app, captureScreen) => {
   await app.page.getByLabel('Root note up').scrollIntoViewIfNeeded();
   await captureScreen('settings-end');
 });
+
+captureOnEachDevice('Bluetooth and recovery', async (app, captureScreen) => {
+  await app.open('?audio=bluetooth');
+  await captureScreen('toast-bluetooth');
+  // The Settings sheet formats the vibrato rate with this method.
+  await app.page.evaluate(() => delete Number.prototype.toFixed);
+  await app.tap('Settings');
+  await app.page.getByText('A string snapped').waitFor();
+  await captureScreen('recovery');
+  app.consoleProblems = app.consoleProblems.filter(
+    text => !text.includes('toFixed'),
+  );
+});

@@ -15,6 +15,8 @@ const TRANSITION_MS = 350;
 /** Operates the preview as a player does. */
 export class PreviewApp {
   readonly touchscreen: Touchscreen;
+  /** The errors and warnings that the page has logged. */
+  consoleProblems: string[] = [];
   /** The range that `getTouchAt` assumes. */
   range = { lowestMidi: 48, octaveCount: 2 };
 
@@ -27,7 +29,7 @@ export class PreviewApp {
 
   async open(query = '') {
     await this.page.goto(`/${query}`);
-    await expect(this.page.getByText('Touch and slide')).toBeVisible();
+    await expect(this.getReadout(0)).toBeAttached();
   }
 
   /** `across` runs from 0 (soft) to 1 (loud). */
@@ -144,15 +146,15 @@ export class PreviewApp {
 /** Provides `app`, and fails a test whose page logs an error or a warning. */
 export const test = baseTest.extend<{ app: PreviewApp }>({
   app: async ({ page, context }, runTest) => {
-    const problems: string[] = [];
-    page.on('pageerror', error => problems.push(error.message));
+    const app = new PreviewApp(page, await context.newCDPSession(page));
+    page.on('pageerror', error => app.consoleProblems.push(error.message));
     page.on('console', message => {
       if (['error', 'warning'].includes(message.type())) {
-        problems.push(message.text());
+        app.consoleProblems.push(message.text());
       }
     });
     await enableAudioCapture(page);
-    await runTest(new PreviewApp(page, await context.newCDPSession(page)));
-    expect(problems).toEqual([]);
+    await runTest(app);
+    expect(app.consoleProblems).toEqual([]);
   },
 });
