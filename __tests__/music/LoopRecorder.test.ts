@@ -95,6 +95,17 @@ test('events after the stop time are trimmed', () => {
   ]);
 });
 
+test('a touch that precedes the start is recorded at time 0', () => {
+  const recording = record(
+    [
+      [0, 'on', 60],
+      [-12, 'move', 61],
+    ],
+    500,
+  );
+  expect(listEvents(recording)[1]).toEqual([0, 'move', 61]);
+});
+
 test('a late stop gives exactly 60 s', () => {
   expect(record([[0, 'on', 60]], 60_400).lengthMs).toBe(60_000);
 });

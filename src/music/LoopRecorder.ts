@@ -19,10 +19,11 @@ export default class LoopRecorder {
     private readonly voiceId: VoiceId,
   ) {}
 
-  /** `timeMs` must not decrease between calls. */
   addMessage(message: VoiceMessage, timeMs: number): void {
+    // A touch can precede a start time that was read on the JS thread.
+    const elapsedMs = Math.max(timeMs - this.startTimeMs, 0);
     const event: LoopEvent = {
-      tMs: Math.round(timeMs - this.startTimeMs),
+      tMs: Math.round(elapsedMs),
       slot: message.slot,
       type: message.type,
       midi: roundToDecimals(message.midi, RECORDED_DECIMAL_COUNT),
