@@ -1,5 +1,4 @@
 import type { Recording } from '../../src/types/loop.type';
-import { VOICE_IDS } from '../../src/types/voice.type';
 import EnginePlayer, {
   createNote,
   createSlide,
@@ -90,19 +89,25 @@ describe('timing', () => {
     ).toBeLessThan(1);
   });
 
-  test.each(VOICE_IDS)(
-    'a recorded %s slide follows the live pitch within 5 cents and 10 ms',
-    voiceId => {
+  test.each([
+    { rateHz: 60, sampleRateHz: 48_000, bufferFrameCount: 96 },
+    { rateHz: 60, sampleRateHz: 44_100, bufferFrameCount: 240 },
+    { rateHz: 60, sampleRateHz: 48_000, bufferFrameCount: 256 },
+    { rateHz: 120, sampleRateHz: 48_000, bufferFrameCount: 96 },
+    { rateHz: 120, sampleRateHz: 44_100, bufferFrameCount: 256 },
+  ])(
+    'a recorded slide follows the live pitch within 5 cents and 10 ms: %j',
+    ({ rateHz, ...options }) => {
       const getMidi = (timeMs: number) => 78 + 6 * Math.sin(timeMs / 200);
-      const slide = createSlide(getMidi, 1500);
+      const slide = createSlide(getMidi, 1500, rateHz);
       const events = slide.map(event => ({
         ...event,
         tMs: Math.round(event.tMs),
         midi: Number(event.midi.toFixed(3)),
       }));
-      const live = renderEvents(slide, 1500, { voiceId });
-      const loop = new EnginePlayer()
-        .playLoop({ voiceId, lengthMs: 1500, events })
+      const live = renderEvents(slide, 1500, options);
+      const loop = new EnginePlayer(options)
+        .playLoop({ voiceId: 'buzzy', lengthMs: 1500, events })
         .getSignal(1500);
 
       const errorsCents = createRange(30, 1450, 20).map(timeMs => {

@@ -22,11 +22,14 @@ class PitchSmoother {
 
  private:
   void trackUpdateTiming() noexcept;
+  void addInterval(float intervalMs) noexcept;
+  float computeLatenessMs(float intervalMs) const noexcept;
 
   LinearRamp ramp_;
   float msSinceUpdate_ = 0;
   float averageIntervalMs_ = 1000.0F / 60;
-  float latenessMs_ = 0;
+  float latenessMs_ = 0;  ///< Of the newest update, relative to the estimated schedule.
+  int intervalCount_ = 0;
 };
 
 }  // namespace glowstring
