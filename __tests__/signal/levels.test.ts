@@ -66,6 +66,21 @@ describe.each(VOICE_IDS)('%s', voiceId => {
     expect(Math.max(...peaks)).toBeLessThan(0.9 * LIMITER_CEILING);
   });
 
+  test('replaces the voice of a held note within 3 dB of its level', () => {
+    const player = new EnginePlayer({
+      voiceId: voiceId === 'buzzy' ? 'lead' : 'buzzy',
+    });
+    player.sendEvents(createNote(84)).renderUntil(1500);
+    player.engine.setVoice(voiceId);
+    const signal = player.getSignal(1600);
+
+    const levelsDb = createRange(1490, 1590, 1).map(timeMs =>
+      measureRmsDb(sliceSignal(signal, timeMs, timeMs + 2)),
+    );
+
+    expect(computeSpread(levelsDb)).toBeLessThan(3);
+  });
+
   test('does not clip with eight notes at any pitches', () => {
     const pitchesArbitrary = fc.array(
       fc.double({ min: 33, max: 123, noNaN: true }),

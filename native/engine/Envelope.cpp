@@ -24,4 +24,11 @@ void Envelope::fadeOut() noexcept {
   }
 }
 
+Envelope Envelope::createCrossfadeTo(const EnvelopeDefinition& definition) const noexcept {
+  Envelope replacement(definition, segmentMs_);
+  replacement.gate_.setTarget(1, kFadeOutMs);
+  replacement.onset_ = onset_;
+  return replacement;
+}
+
 }  // namespace glowstring

@@ -22,6 +22,9 @@ class Envelope {
   void release() noexcept { isReleased_ = true; }
   /// Reaches silence within a few milliseconds.
   void fadeOut() noexcept;
+  /// Returns an envelope of `definition` that continues this one without a new onset. It fades in
+  /// along the complement of fadeOut(), so the two sum to a constant level.
+  Envelope createCrossfadeTo(const EnvelopeDefinition& definition) const noexcept;
 
   bool isFadingOut() const noexcept { return gate_.getTarget() == 0; }
   /// True once the last advance() returned the final amplitude of 0.

@@ -15,7 +15,7 @@ void LivePlayer::reset() noexcept {
 void LivePlayer::render(const BlockContext& context, MixBus& bus) noexcept {
   if (const VoiceId requested = requestedVoiceId_; requested != voiceId_) {
     voiceId_ = requested;
-    notes_.changeVoice(voices_.getVoice(voiceId_), context);
+    notes_.changeVoice(voices_.getVoice(voiceId_));
   }
   for (int slotIndex = 0; slotIndex < kSlotCount; ++slotIndex) {
     const Slot& slot = slots_[slotIndex];

@@ -40,9 +40,9 @@ void Note::fadeOut() noexcept {
   envelope_.fadeOut();
 }
 
-void Note::restart(const Voice& voice, const BlockContext& context) noexcept {
+void Note::fadeInVoice(const Voice& voice) noexcept {
   brightness_ = &voice.definition.brightness;
-  envelope_ = Envelope(voice.definition.envelope, context.segmentMs);
+  envelope_ = envelope_.createCrossfadeTo(voice.definition.envelope);
   oscillator_.setWavetable(voice.wavetable);
 }
 

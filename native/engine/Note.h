@@ -23,8 +23,8 @@ class Note {
   void move(float midi, float gain) noexcept;
   void release() noexcept;
   void fadeOut() noexcept;
-  /// Attacks again in `voice`, keeping the pitch, the phase and the vibrato.
-  void restart(const Voice& voice, const BlockContext& context) noexcept;
+  /// Fades in from silence in `voice`, keeping the pitch, the phase, the onset and the vibrato.
+  void fadeInVoice(const Voice& voice) noexcept;
 
   float getMidi() const noexcept { return pitch_.getTarget(); }
   bool isHeldBy(int slot) const noexcept { return isHeld_ && slot_ == slot; }

@@ -45,11 +45,11 @@ void NotePool::releaseNote(int slot) noexcept {
   }
 }
 
-void NotePool::changeVoice(const Voice& voice, const BlockContext& context) noexcept {
+void NotePool::changeVoice(const Voice& voice) noexcept {
   for (int slot = 0; slot < kSlotCount; ++slot) {
     if (Note* note = findHeldNote(slot)) {
       Note replacement = *note;
-      replacement.restart(voice, context);
+      replacement.fadeInVoice(voice);
       note->fadeOut();
       addNote(replacement);
     }

@@ -20,7 +20,7 @@ class NotePool {
   void releaseNote(int slot) noexcept;
 
   /// Crossfades each held note to `voice`.
-  void changeVoice(const Voice& voice, const BlockContext& context) noexcept;
+  void changeVoice(const Voice& voice) noexcept;
   void releaseAll() noexcept;
   void fadeOutAll() noexcept;
   /// Removes every note at once, which would click on an open stream.
