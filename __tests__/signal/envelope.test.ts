@@ -26,10 +26,18 @@ describe.each(VOICE_IDS)('%s', voiceId => {
   );
 
   test('reaches half of its sustained level within 8 ms', () => {
-    const signal = renderEvents(createNote(96), 3000, { voiceId });
+    // The longest wait: the `on` arrives one frame into a block.
+    const startMs = (1000 * 33) / 44_100;
+    const signal = renderEvents(createNote(84, { startMs }), 3000, {
+      voiceId,
+      bufferFrameCount: 33,
+      sampleRateHz: 44_100,
+    });
     const sustainedPeak = measurePeak(sliceSignal(signal, 2000));
 
-    expect(findOnsetMs(signal, sustainedPeak / 2)).toBeLessThanOrEqual(8);
+    const halfLevelMs = findOnsetMs(signal, sustainedPeak / 2);
+
+    expect(halfLevelMs - startMs).toBeLessThanOrEqual(8);
   });
 
   const releaseLimitMs = voiceId === 'glass' ? 800 : 300;

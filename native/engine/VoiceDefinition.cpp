@@ -45,7 +45,7 @@ constexpr VoiceDefinition kTheremin{
     .waveform = Waveform::kSawtooth,
     .spectrum = kThereminSpectrum,
     .levelDb = -14.5F,
-    .envelope = {.attackMs = 12, .onsetBoost = -0.12F, .onsetMs = 160, .releaseMs = 310},
+    .envelope = {.attackMs = 11, .onsetBoost = -0.12F, .onsetMs = 160, .releaseMs = 310},
     .brightness = {.base = 0.12F, .perGain = 0.38F, .perOctave = -0.14F, .onset = -0.25F,
                    .vibrato = 0.25F, .driftDepth = 0.08F, .driftRateHz = 0.31F},
 };
