@@ -75,6 +75,12 @@ describe('arguments', () => {
   ])('%s is refused', (flag, expectedMessage) => {
     expect(() => parseFlags([flag])).toThrow(expectedMessage);
   });
+
+  test('an output path that would overwrite the loop file is refused', () => {
+    expect(() => parseRenderArguments(['in.json', './in.json'])).toThrow(
+      'the output path must differ from the input path',
+    );
+  });
 });
 
 describe('the loop file', () => {
@@ -136,8 +142,8 @@ describe('the command', () => {
   const outputPath = join(directory, 'loop.wav');
   afterAll(() => rmSync(directory, { recursive: true }));
 
-  function runCommand(loop: Recording) {
-    writeFileSync(inputPath, JSON.stringify(loop));
+  function runCommand(fileText: string) {
+    writeFileSync(inputPath, fileText);
     const args = [
       require.resolve('tsx/cli'),
       'dev/render/renderCommand.ts',
@@ -148,10 +154,11 @@ describe('the command', () => {
   }
 
   test('writes the rendered samples as mono 32-bit float', () => {
-    runCommand(recording);
+    runCommand(JSON.stringify(recording));
 
     const wav = new WaveFile(readFileSync(outputPath));
     expect(wav.fmt).toMatchObject({
+      chunkSize: 18,
       audioFormat: 3,
       numChannels: 1,
       sampleRate: 48_000,
@@ -162,8 +169,20 @@ describe('the command', () => {
     );
   });
 
+  test('reads a loop file that starts with a byte order mark', () => {
+    expect(runCommand(`\uFEFF${JSON.stringify(recording)}`).stderr).toBe('');
+  });
+
+  test('prints one line for a syntax error in a multi-line file', () => {
+    expect(runCommand('{\n"events": [\n1,\n]\n}').stderr).toMatch(
+      /^render: loop file: Invalid JSON.*\n$/,
+    );
+  });
+
   test('exits with status 1 and a one-line cause for a malformed event', () => {
-    const { status, stderr } = runCommand({ ...recording, lengthMs: 400 });
+    const { status, stderr } = runCommand(
+      JSON.stringify({ ...recording, lengthMs: 400 }),
+    );
 
     expect(status).toBe(1);
     expect(stderr).toMatch(

@@ -1,8 +1,10 @@
+import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
 import type { LoopSpeed } from '../../src/types/loop.type';
 
-const USAGE = 'usage: npm run render -- LOOP.json OUT.wav [options]';
+const USAGE =
+  'usage: npm run render -- LOOP.json OUT.wav [--live] [--cycle-count N] [--loop-speed 1|2] [--sample-rate HZ] [--vibrato-depth CENTS] [--vibrato-rate HZ] [--loop-volume V]';
 
 function createNumberSchema(min: number, max: number) {
   const message = `must be a number from ${min} to ${max}`;
@@ -64,6 +66,12 @@ export function parseRenderArguments(args: string[]): RenderArguments {
   if (positionals.length !== 2) {
     throw new Error(`expected 2 paths, got ${positionals.length}; ${USAGE}`);
   }
+  const [inputPath, outputPath] = positionals;
+  if (resolve(inputPath) === resolve(outputPath)) {
+    throw new Error(
+      `the output path must differ from the input path, got ${outputPath}`,
+    );
+  }
   const result = v.safeParse(flagsSchema, values);
   if (!result.success) {
     const [issue] = result.issues;
@@ -74,8 +82,8 @@ export function parseRenderArguments(args: string[]): RenderArguments {
 
   const flags = result.output;
   return {
-    inputPath: positionals[0],
-    outputPath: positionals[1],
+    inputPath,
+    outputPath,
     options: {
       isLive: flags.live,
       cycleCount: flags['cycle-count'],

@@ -9,6 +9,8 @@ import { renderRecording } from './renderRecording';
 function encodeWav(samples: Float32Array, sampleRateHz: number): Uint8Array {
   const wav = new WaveFile();
   wav.fromScratch(1, sampleRateHz, '32f', []);
+  // A format other than PCM needs the 2-byte cbSize field, which fromScratch omits.
+  wav.fmt = { ...wav.fmt, chunkSize: 18 };
   // The samples are already in the file's format. fromScratch would convert
   // each one, which takes twenty times as long as rendering it.
   const { buffer, byteOffset, byteLength } = samples;
@@ -21,14 +23,15 @@ function encodeWav(samples: Float32Array, sampleRateHz: number): Uint8Array {
 
 function runRenderCommand(args: string[]): void {
   const { inputPath, outputPath, options } = parseRenderArguments(args);
-  const recording = parseRecording(readFileSync(inputPath, 'utf8'));
-  const samples = renderRecording(recording, options);
+  // TextDecoder removes a byte order mark.
+  const json = new TextDecoder().decode(readFileSync(inputPath));
+  const samples = renderRecording(parseRecording(json), options);
   writeFileSync(outputPath, encodeWav(samples, options.sampleRateHz));
 }
 
 try {
   runRenderCommand(process.argv.slice(2));
 } catch (error) {
-  console.error(`render: ${(error as Error).message}`);
+  console.error(`render: ${(error as Error).message.replace(/\s+/g, ' ')}`);
   process.exitCode = 1;
 }
