@@ -4,6 +4,7 @@ import {
   emitAppState,
   pressRecordButton,
   resizePanel,
+  touchAt,
 } from '../support/renderApp';
 
 const pick = (values, choice) => values[choice % values.length];
@@ -18,10 +19,10 @@ function isReachable(session, label) {
 }
 
 async function pressIfReachable(session, label) {
-  const control = session
+  const [control] = session
     .getTopLayer()
-    .queryByRole('button', { name: label, disabled: false });
-  if (control !== null) {
+    .queryAllByRole('button', { name: label, disabled: false });
+  if (control !== undefined) {
     await act(async () => fireEvent.press(control));
   }
 }
@@ -54,12 +55,36 @@ export const ACTIONS = {
     perform: (session, choice) => session.pressReachableControl(choice),
   },
   pressRecord: {
-    weight: 5,
+    weight: 3,
     perform: session =>
       isReachable(session, /^(Record|Stop)$/) && pressRecordButton(),
   },
+  recordPhrase: {
+    weight: 5,
+    perform: async (session, choice) => {
+      if (
+        isReachable(session, 'Record') &&
+        session.getLooperStatus() === 'No loop'
+      ) {
+        await pressRecordButton();
+        await session.app.string.press(touchAt(48 + (choice % 24)));
+        await session.renderAudio(250 + (choice % 500));
+        await pressRecordButton();
+      }
+    },
+  },
+  editSavedLoop: {
+    weight: 3,
+    perform: async (session, choice) => {
+      await pressIfReachable(session, 'Loops');
+      await pressIfReachable(
+        session,
+        pick([/ seconds, /, /^Options for /], choice),
+      );
+    },
+  },
   saveLoop: {
-    weight: 4,
+    weight: 6,
     perform: async (session, choice) => {
       await pressIfReachable(session, 'Save loop');
       const input = screen.queryByTestId('loop-name-input');
@@ -72,9 +97,9 @@ export const ACTIONS = {
       }
     },
   },
-  closeSettings: {
-    weight: 4,
-    perform: session => pressIfReachable(session, 'Close settings'),
+  returnToPlay: {
+    weight: 5,
+    perform: session => pressIfReachable(session, /^(Close settings|Play)$/),
   },
   wait: {
     weight: 12,
