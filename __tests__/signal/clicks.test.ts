@@ -56,7 +56,7 @@ describe.each(VOICE_IDS)('%s does not click', voiceId => {
     ['on a snapped move', [...heldNote, createMove(60, HIGH_MIDI + 3)]],
     ['on a jump in gain', [...heldNote, createMove(60, HIGH_MIDI, 0.1)]],
     [
-      'on more taps than can ring at once',
+      'on more taps than can release at once',
       createRange(0, 14, 1).flatMap(index =>
         createNote(HIGH_MIDI + (index % 5), {
           startMs: 10 + 10 * index,

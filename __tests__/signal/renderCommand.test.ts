@@ -112,10 +112,15 @@ describe.each([
     expect(samples.length).toBe(2.5 * 8000);
   });
 
-  test('lets the last cycle ring out and starts no other', () => {
+  test("includes the last cycle's release", () => {
     const signal = renderWithFlags([...modeFlags, '--cycle-count=2']);
 
     expect(measureRmsDb(sliceSignal(signal, 2020, 2040))).toBeGreaterThan(-45);
+  });
+
+  test('starts no cycle after the last', () => {
+    const signal = renderWithFlags([...modeFlags, '--cycle-count=2']);
+
     expect(measurePeak(sliceSignal(signal, 2300))).toBe(0);
   });
 

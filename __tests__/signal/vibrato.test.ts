@@ -127,14 +127,14 @@ test('it returns after the finger stops again', () => {
   expect(measureDepthCents(signal, 1470, 1600, MIDI + 0.5)).toBeCloseTo(50, 0);
 });
 
-test('a tremble within 0.1 semitone keeps it at full depth', () => {
-  const tremble = createSlide(
+test('jitter within 0.1 semitone keeps it at full depth', () => {
+  const jitter = createSlide(
     timeMs => MIDI + 0.04 * Math.sin(timeMs / 10),
     2000,
   );
 
   expect(
-    measureDepthCents(renderWithVibrato(tremble), 1000, 1125),
+    measureDepthCents(renderWithVibrato(jitter), 1000, 1125),
   ).toBeGreaterThan(45);
 });
 

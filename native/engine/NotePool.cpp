@@ -7,13 +7,13 @@ namespace glowstring {
 
 namespace {
 
-/// A new note fades out the oldest released one when this many are ringing.
-constexpr int kMaxRingingNoteCount = 8;
-/// The held and ringing notes, and as many again that are fading out.
-constexpr int kNoteCapacity = 2 * (kSlotCount + kMaxRingingNoteCount);
+/// A new note fades out the oldest released one when this many are in their release.
+constexpr int kMaxReleasingNoteCount = 8;
+/// The held and releasing notes, and as many again that are fading out.
+constexpr int kNoteCapacity = 2 * (kSlotCount + kMaxReleasingNoteCount);
 constexpr float kUnisonSemitones = 0.5F;
 
-bool isRinging(const Note& note) {
+bool isReleasing(const Note& note) {
   return !note.isHeld() && !note.isFadingOut();
 }
 
@@ -26,9 +26,9 @@ NotePool::NotePool() {
 void NotePool::startNote(const Voice& voice, const Message& message, int frameOffset,
                          const BlockContext& context) noexcept {
   releaseNote(message.slot);
-  dampUnisonNotes(message.midi);
-  if (std::count_if(notes_.begin(), notes_.end(), isRinging) >= kMaxRingingNoteCount) {
-    std::find_if(notes_.begin(), notes_.end(), isRinging)->fadeOut();
+  fadeOutUnisonNotes(message.midi);
+  if (std::count_if(notes_.begin(), notes_.end(), isReleasing) >= kMaxReleasingNoteCount) {
+    std::find_if(notes_.begin(), notes_.end(), isReleasing)->fadeOut();
   }
   addNote(Note(voice, message, frameOffset, context));
 }
@@ -85,7 +85,7 @@ Note* NotePool::findHeldNote(int slot) noexcept {
 }
 
 /// A tail at the pitch of a new note would reinforce or cancel it, depending on their phases.
-void NotePool::dampUnisonNotes(float midi) noexcept {
+void NotePool::fadeOutUnisonNotes(float midi) noexcept {
   for (Note& note : notes_) {
     if (!note.isHeld() && std::abs(note.getMidi() - midi) < kUnisonSemitones) {
       note.fadeOut();

@@ -6,7 +6,7 @@
 
 namespace glowstring {
 
-/// The notes of one player: one held note per slot, and the released notes that still ring.
+/// The notes of one player: one held note per slot, and the notes that are in their release.
 /// Only the constructor allocates. Every other call belongs to the audio thread.
 class NotePool {
  public:
@@ -33,7 +33,7 @@ class NotePool {
 
  private:
   Note* findHeldNote(int slot) noexcept;
-  void dampUnisonNotes(float midi) noexcept;
+  void fadeOutUnisonNotes(float midi) noexcept;
   void addNote(const Note& note) noexcept;
 
   std::vector<Note> notes_;  ///< Oldest first. It never outgrows its initial capacity.

@@ -107,7 +107,7 @@ std::int32_t Oscillator::computeIncrement(float midi) const noexcept {
   return static_cast<std::int32_t>(std::min(increment, kMaxIncrement));
 }
 
-/// Returns the richest level that does not alias, searching from `startIndex`.
+/// Returns the highest level index that does not alias, searching from `startIndex`.
 int Oscillator::selectLevel(std::int32_t increment, int startIndex) const noexcept {
   const auto isAliasFree = [this, increment](int index) {
     return std::int64_t{increment} * Wavetable::kHarmonicCounts[index] <= maxHarmonicIncrement_;

@@ -10,8 +10,8 @@ namespace {
 
 constexpr float kMinIntervalMs = 8;
 constexpr float kMaxIntervalMs = 20;
-/// An interval longer than this is a rest between gestures and says nothing of the update rate.
-constexpr float kRestThresholdMs = 50;
+/// A longer interval is idle time between gestures, not a sample of the update rate.
+constexpr float kIdleThresholdMs = 50;
 /// The running mean covers at most this many intervals.
 constexpr int kMaxIntervalCount = 100;
 /// A buffer of 256 frames delays an update by less than this, so a larger error means that the
@@ -50,7 +50,7 @@ void PitchSmoother::trackUpdateTiming() noexcept {
   if (!isOnSchedule) {
     intervalCount_ = std::min(intervalCount_, kRetainedIntervalCount);
   }
-  if (intervalMs <= kRestThresholdMs) {
+  if (intervalMs <= kIdleThresholdMs) {
     addInterval(intervalMs);
   }
   latenessMs_ = isOnSchedule ? computeLatenessMs(intervalMs) : 0;
