@@ -14,6 +14,8 @@ export interface ActiveVoicesState {
    */
   fingers: Finger[];
   hasPlayed: boolean;
+  /** A value of `getMonotonicTimeMs`. */
+  lastChangeTimeMs: number;
   setFingers: (fingers: Finger[]) => void;
   /** Asks the UI thread, which owns the fingers, to release all of them. */
   requestRelease: () => void;
@@ -27,9 +29,12 @@ export function createActiveVoicesStore(
   const releaseRequests = createEmitter();
   let lastHapticTimeMs = -Infinity;
 
-  function tickOnMarker(previousFingers: Finger[], fingers: Finger[]): void {
+  function playTickAtMarker(
+    previousFingers: Finger[],
+    fingers: Finger[],
+    timeMs: number,
+  ): void {
     const { settings } = settingsStore.getState();
-    const timeMs = audioEngine.getMonotonicTimeMs();
     if (
       !settings.hapticsEnabled ||
       timeMs - lastHapticTimeMs < MIN_HAPTIC_INTERVAL_MS
@@ -53,9 +58,11 @@ export function createActiveVoicesStore(
   return createStore<ActiveVoicesState>((set, get) => ({
     fingers: [],
     hasPlayed: false,
+    lastChangeTimeMs: -Infinity,
     setFingers: fingers => {
-      tickOnMarker(get().fingers, fingers);
-      set({ fingers, hasPlayed: true });
+      const timeMs = audioEngine.getMonotonicTimeMs();
+      playTickAtMarker(get().fingers, fingers, timeMs);
+      set({ fingers, hasPlayed: true, lastChangeTimeMs: timeMs });
     },
     requestRelease: () => releaseRequests.emit(),
     onReleaseRequest: releaseRequests.subscribe,
