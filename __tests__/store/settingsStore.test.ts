@@ -49,6 +49,21 @@ test('a failed read gives the defaults', async () => {
   });
 });
 
+test('a change after a failed read keeps the other stored settings', async () => {
+  const { storage, loadSettings, updateSettings } = setUpStores();
+  await storage.setItem('settings', '{"voiceId":"glass"}');
+  jest
+    .spyOn(storage, 'getItem')
+    .mockRejectedValueOnce(new Error('read failed'));
+  await loadSettings();
+  updateSettings({ snapEnabled: true });
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await readSettings(storage)).toMatchObject({
+    voiceId: 'glass',
+    snapEnabled: true,
+  });
+});
+
 test('a slider drag of 60 changes makes at most 5 writes', async () => {
   const { storage, updateSettings } = setUpStores();
   const setItem = jest.spyOn(storage, 'setItem');

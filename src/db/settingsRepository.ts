@@ -59,11 +59,13 @@ export async function readSettings(
   return { ...DEFAULT_SETTINGS, ...Object.fromEntries(validEntries) };
 }
 
-export function writeSettings(
+/** Starts from a fresh read, so that defaults never replace a value that is stored. */
+export async function writeSettings(
   storage: KeyValueStorage,
-  settings: Settings,
+  changes: Partial<Settings>,
 ): Promise<void> {
-  return storage.setItem(
+  const settings = { ...(await readSettings(storage)), ...changes };
+  await storage.setItem(
     SETTINGS_KEY,
     JSON.stringify({ formatVersion: FORMAT_VERSION, ...settings }),
   );

@@ -27,6 +27,7 @@ export function createSettingsStore(
   { audioEngine, storage }: AppServices,
   toastStore: StoreApi<ToastState>,
 ): StoreApi<SettingsState> {
+  const changesSinceLaunch: Partial<Settings> = {};
   let hasUnwrittenChanges = false;
   let writeTimeout: ReturnType<typeof setTimeout> | undefined;
   let writeQueue = Promise.resolve();
@@ -52,7 +53,7 @@ export function createSettingsStore(
       hasUnwrittenChanges = false;
       writeTimeout = setTimeout(flushSettings, WRITE_INTERVAL_MS);
       writeQueue = writeQueue
-        .then(() => writeSettings(storage, get().settings))
+        .then(() => writeSettings(storage, changesSinceLaunch))
         .catch(() => {
           // The next change or flush retries; the interval must not.
           clearTimeout(writeTimeout);
@@ -66,12 +67,15 @@ export function createSettingsStore(
       settings: DEFAULT_SETTINGS,
       isLoaded: false,
       loadSettings: async () => {
-        applySettings(
-          await readSettings(storage).catch(() => DEFAULT_SETTINGS),
-        );
+        const settings = await readSettings(storage).catch(() => {
+          toastStore.getState().showToast('settingsReadFailed');
+          return DEFAULT_SETTINGS;
+        });
+        applySettings(settings);
       },
       updateSettings: changes => {
         applySettings({ ...get().settings, ...changes });
+        Object.assign(changesSinceLaunch, changes);
         hasUnwrittenChanges = true;
         if (writeTimeout === undefined) {
           flushSettings();
