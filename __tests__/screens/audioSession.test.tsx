@@ -8,7 +8,7 @@ import {
   pressControl,
   recordLoop,
   renderApp,
-  touchAt,
+  createTouchAt,
 } from '../support/renderApp';
 
 jest.useFakeTimers();
@@ -36,7 +36,7 @@ describe.each([
 ])('%s', (_, interrupt, isStreamKept) => {
   test('releases the live fingers', async () => {
     const { audioEngine, string } = await renderApp();
-    await string.press(touchAt(60));
+    await string.press(createTouchAt(60));
     await interrupt(audioEngine);
     await advanceFrame();
     expect(audioEngine.sentMessages.at(-1).type).toBe('off');
@@ -62,7 +62,7 @@ describe.each([
 });
 
 test.each([
-  ['a touch', string => string.press(touchAt(60))],
+  ['a touch', string => string.press(createTouchAt(60))],
   ['Play', () => pressControl('Play loop')],
 ])('%s reopens the stream after a call', async (_, resume) => {
   const { audioEngine, string } = await renderApp();
@@ -75,7 +75,7 @@ test.each([
 test('an inactive app releases the fingers and keeps the loop playing', async () => {
   const { audioEngine, string } = await renderApp();
   await recordLoop();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   await emitAppState('inactive');
   await advanceFrame();
   expect(audioEngine.sentMessages.at(-1).type).toBe('off');
@@ -94,6 +94,12 @@ test('a failed start announces the banner', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
     BANNER_TEXT,
   );
+});
+
+test('a loop whose stream cannot open is paused', async () => {
+  await renderWithFailingAudio();
+  await recordLoop();
+  expect(screen.getByLabelText('Play loop')).toBeEnabled();
 });
 
 test('a failed retry keeps the banner', async () => {

@@ -7,7 +7,7 @@ import {
   recordLoop,
   renderApp,
   resizePanel,
-  touchAt,
+  createTouchAt,
 } from '../support/renderApp';
 import { TouchSimulator } from '../support/touches';
 
@@ -28,14 +28,14 @@ test('Record prompts for a touch until the first note', async () => {
   expect(
     screen.getByText('Touch the string to start recording'),
   ).toBeOnTheScreen();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   expect(screen.queryByText('Touch the string to start recording')).toBeNull();
 });
 
 test('Stop acts on touch down', async () => {
   const { audioEngine, string } = await renderApp();
   await pressRecordButton();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   await advanceTime(500);
   await new TouchSimulator('record-gesture').press({ id: 0, x: 22, y: 22 });
   expect(audioEngine.recording.lengthMs).toBe(500);
@@ -52,7 +52,7 @@ test('a screen reader can activate Record', async () => {
 test('Stop leaves a held live note sounding', async () => {
   const { audioEngine, string } = await renderApp();
   await pressRecordButton();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   await advanceTime(500);
   await pressRecordButton();
   await advanceFrame();
@@ -65,7 +65,9 @@ test('the recording has the snapped pitches and no fifth finger', async () => {
   await advanceFrame();
   await pressRecordButton();
   await string.press(
-    ...[50.3, 52.3, 54.3, 56.3, 58.3].map((midi, id) => touchAt(midi, id)),
+    ...[50.3, 52.3, 54.3, 56.3, 58.3].map((midi, id) =>
+      createTouchAt(midi, id),
+    ),
   );
   await advanceTime(500);
   await pressRecordButton();
@@ -84,7 +86,7 @@ test.each([
     const { audioEngine, string } = await renderApp();
     await pressRecordButton();
     await string.press(
-      ...[50, 52, 54, 56].map((midi, id) => touchAt(midi, id)),
+      ...[50, 52, 54, 56].map((midi, id) => createTouchAt(midi, id)),
     );
     await advanceTime(300);
     await interrupt(string);
@@ -106,7 +108,7 @@ test.each([
   async (label, isEndExpected) => {
     const { audioEngine, string } = await renderApp();
     await pressRecordButton();
-    await string.press(touchAt(60));
+    await string.press(createTouchAt(60));
     await string.lift(0);
     await advanceTime(500);
     await pressControl(label);
@@ -179,7 +181,7 @@ describe.each([
 test('a dialog releases the live fingers', async () => {
   const { audioEngine, string } = await renderApp();
   await recordLoop();
-  await string.press(touchAt(67));
+  await string.press(createTouchAt(67));
   await pressControl('Clear loop');
   await advanceFrame();
   expect(audioEngine.sentMessages.at(-1)).toMatchObject({
@@ -191,6 +193,7 @@ test('a dialog releases the live fingers', async () => {
 test('the screen stays awake only while the looper runs', async () => {
   const { setKeepAwake } = await renderApp();
   await recordLoop();
+  expect(setKeepAwake).toHaveBeenLastCalledWith(true);
   await pressControl('Pause loop');
-  expect(setKeepAwake.mock.calls.flat()).toEqual([true, true, false]);
+  expect(setKeepAwake).toHaveBeenLastCalledWith(false);
 });

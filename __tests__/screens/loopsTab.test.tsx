@@ -1,7 +1,12 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createLibraryEntries } from '../../dev/samples/sampleLibrary';
 import PhoneStorage from '../support/PhoneStorage';
-import { pressControl, recordLoop, renderApp } from '../support/renderApp';
+import {
+  pressControl,
+  recordLoop,
+  renderApp,
+  waitUntilTouchable,
+} from '../support/renderApp';
 import { createRecording, createStorageWithLoops } from '../support/savedLoops';
 
 jest.useFakeTimers();
@@ -139,7 +144,9 @@ describe('the menu and actions', () => {
   test('a tap outside the menu closes it', async () => {
     await openLoopsTab();
     await pressControl('Options for Riff');
-    fireEvent.press(screen.getByTestId('dialog-backdrop'));
+    const backdrop = screen.getByTestId('dialog-backdrop');
+    await waitUntilTouchable(backdrop);
+    fireEvent.press(backdrop);
     expect(screen.queryByLabelText('Rename')).toBeNull();
   });
 

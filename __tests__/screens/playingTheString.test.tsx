@@ -4,7 +4,7 @@ import {
   pressControl,
   renderApp,
   resizePanel,
-  touchAt,
+  createTouchAt,
 } from '../support/renderApp';
 
 jest.useFakeTimers();
@@ -25,8 +25,8 @@ async function getReadoutText(slot) {
 
 test('a touch, a slide and a lift send on, move and off', async () => {
   const { audioEngine, string } = await renderApp();
-  await string.press(touchAt(60));
-  await string.move(touchAt(60.37));
+  await string.press(createTouchAt(60));
+  await string.move(createTouchAt(60.37));
   await string.lift(0);
   expect(listMessages(audioEngine)).toEqual([
     'on 0 60',
@@ -37,13 +37,13 @@ test('a touch, a slide and a lift send on, move and off', async () => {
 
 test('the readout shows the note and cents of its finger', async () => {
   const { string } = await renderApp();
-  await string.press(touchAt(68.88));
+  await string.press(createTouchAt(68.88));
   expect(await getReadoutText(0)).toBe('A4 −12¢');
 });
 
 test('the readout is empty after its finger lifts', async () => {
   const { string } = await renderApp();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   await advanceFrame();
   await string.lift(0);
   expect(await getReadoutText(0)).toBe('');
@@ -62,9 +62,9 @@ test.each([
   'two fingers keep their own pitches and lift in the order %j',
   async (liftOrder, expectedReleases) => {
     const { audioEngine, string } = await renderApp();
-    await string.press(touchAt(52, 0));
-    await string.press(touchAt(64, 1));
-    await string.move(touchAt(67, 1));
+    await string.press(createTouchAt(52, 0));
+    await string.press(createTouchAt(64, 1));
+    await string.move(createTouchAt(67, 1));
     await string.lift(liftOrder[0]);
     await string.lift(liftOrder[1]);
     expect(listMessages(audioEngine)).toEqual([
@@ -79,10 +79,10 @@ test.each([
 test('a fifth finger stays silent after a slot becomes free', async () => {
   const { audioEngine, string } = await renderApp();
   await string.press(
-    ...[50, 52, 54, 56, 58].map((midi, id) => touchAt(midi, id)),
+    ...[50, 52, 54, 56, 58].map((midi, id) => createTouchAt(midi, id)),
   );
   await string.lift(0);
-  await string.move(touchAt(70, 4));
+  await string.move(createTouchAt(70, 4));
   expect(listMessages(audioEngine)).toEqual([
     'on 0 50',
     'on 1 52',
@@ -94,39 +94,39 @@ test('a fifth finger stays silent after a slot becomes free', async () => {
 
 test('a duplicate up and a late move send nothing', async () => {
   const { audioEngine, string } = await renderApp();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   await string.lift(0);
   await string.lift(0);
-  await string.move(touchAt(62));
+  await string.move(createTouchAt(62));
   expect(listMessages(audioEngine)).toEqual(['on 0 60', 'off 0 60']);
 });
 
 test('a repeated down acts as an up and a down', async () => {
   const { audioEngine, string } = await renderApp();
-  await string.press(touchAt(60));
-  await string.press(touchAt(64));
+  await string.press(createTouchAt(60));
+  await string.press(createTouchAt(64));
   expect(listMessages(audioEngine)).toEqual(['on 0 60', 'off 0 60', 'on 0 64']);
 });
 
 test('a finger whose up event was lost is released by the next event', async () => {
   const { audioEngine, string } = await renderApp();
-  await string.press(touchAt(60, 0), touchAt(64, 1));
+  await string.press(createTouchAt(60, 0), createTouchAt(64, 1));
   string.loseTouch(0);
-  await string.move(touchAt(65, 1));
+  await string.move(createTouchAt(65, 1));
   expect(listMessages(audioEngine).slice(2)).toEqual(['off 0 60', 'move 1 65']);
 });
 
 test('a finger that leaves the panel stays silent when it returns', async () => {
   const { audioEngine, string } = await renderApp();
-  await string.press(touchAt(60));
-  await string.move({ ...touchAt(60), x: -1 });
-  await string.move(touchAt(62));
+  await string.press(createTouchAt(60));
+  await string.move({ ...createTouchAt(60), x: -1 });
+  await string.move(createTouchAt(62));
   expect(listMessages(audioEngine)).toEqual(['on 0 60', 'off 0 60']);
 });
 
 test('turning Snap on retunes a held finger at once', async () => {
   const { audioEngine, string } = await renderApp();
-  await string.press(touchAt(60.4));
+  await string.press(createTouchAt(60.4));
   await pressControl('Snap');
   await advanceFrame();
   expect(listMessages(audioEngine)).toEqual(['on 0 60.4', 'move 0 60']);
@@ -138,7 +138,7 @@ test.each([
   ['opening Settings', () => pressControl('Settings')],
 ])('%s releases every finger at its pitch', async (_, interrupt) => {
   const { audioEngine, string } = await renderApp();
-  await string.press(touchAt(60, 0), touchAt(64, 1));
+  await string.press(createTouchAt(60, 0), createTouchAt(64, 1));
   await interrupt(string);
   await advanceFrame();
   expect(listMessages(audioEngine).slice(2)).toEqual(['off 0 60', 'off 1 64']);
@@ -146,7 +146,7 @@ test.each([
 
 test('a tab press is ignored while a finger sounds', async () => {
   const { string } = await renderApp();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   await pressControl('Loops');
   expect(screen.getByLabelText('Play')).toBeSelected();
 });
@@ -154,7 +154,7 @@ test('a tab press is ignored while a finger sounds', async () => {
 test('the first touch hides the hint', async () => {
   const { string } = await renderApp();
   expect(screen.getByText('Touch and slide')).toBeOnTheScreen();
-  await string.press(touchAt(60));
+  await string.press(createTouchAt(60));
   await string.lift(0);
   expect(screen.queryByText('Touch and slide')).toBeNull();
 });

@@ -5,7 +5,7 @@ import {
   pressControl,
   recordLoop,
   renderApp,
-  touchAt,
+  createTouchAt,
 } from '../support/renderApp';
 
 jest.useFakeTimers();
@@ -22,7 +22,7 @@ async function causeRenderError() {
     },
   });
   await recordLoop();
-  await app.string.press(touchAt(60));
+  await app.string.press(createTouchAt(60));
   await pressControl('Settings');
   await advanceFrame();
   return app;

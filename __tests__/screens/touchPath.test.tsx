@@ -8,13 +8,13 @@ import {
   pressRecordButton,
   recordLoop,
   renderApp,
-  touchAt,
+  createTouchAt,
 } from '../support/renderApp';
 
 jest.useFakeTimers();
 
 const createChord = offset =>
-  [50, 55, 60, 65].map((midi, id) => touchAt(midi + offset, id));
+  [50, 55, 60, 65].map((midi, id) => createTouchAt(midi + offset, id));
 
 async function slideChord(string) {
   for (let moveIndex = 1; moveIndex <= 10; moveIndex++) {
@@ -71,7 +71,7 @@ test('a touch reaches the engine before the JS thread handles it', async () => {
   const { audioEngine, playHapticTick, string } = await renderApp();
   await pressControl('Snap');
   await advanceFrame();
-  const pendingPress = string.press(touchAt(60));
+  const pendingPress = string.press(createTouchAt(60));
   expect(audioEngine.sentMessages).toHaveLength(1);
   expect(playHapticTick).not.toHaveBeenCalled();
   await pendingPress;

@@ -7,6 +7,7 @@ import {
   advanceTime,
   pressRecordButton,
   renderApp,
+  waitUntilTouchable,
 } from '../support/renderApp';
 import { measurePeak } from '../support/signalAnalysis';
 
@@ -50,7 +51,12 @@ export default class StressSession {
       disabled: false,
     });
     const control = controls[choice % controls.length];
+    if (control === undefined) {
+      // A dialog is closing.
+      return;
+    }
     const label = control.props.accessibilityLabel;
+    await waitUntilTouchable(control);
     this.wasDeleteConfirmed ||=
       label === 'Delete' && screen.queryByText(/^Delete “/) !== null;
     if (label === 'Record' || label === 'Stop') {

@@ -1,13 +1,15 @@
+import Slider from '@react-native-community/slider';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import {
   emitAppState,
   pressRecordButton,
   resizePanel,
-  touchAt,
+  createTouchAt,
+  waitUntilTouchable,
 } from '../support/renderApp';
 
-const pick = (values, choice) => values[choice % values.length];
+const selectValue = (values, choice) => values[choice % values.length];
 
 /** Some of these touches are outside the panel. */
 function createTouch(id, choice) {
@@ -23,6 +25,7 @@ async function pressIfReachable(session, label) {
     .getTopLayer()
     .queryAllByRole('button', { name: label, disabled: false });
   if (control !== undefined) {
+    await waitUntilTouchable(control);
     await act(async () => fireEvent.press(control));
   }
 }
@@ -47,7 +50,7 @@ export const ACTIONS = {
   liftFinger: {
     weight: 14,
     perform: ({ app }, choice) =>
-      app.string.lift(pick(app.string.touchIds, choice) ?? 0),
+      app.string.lift(selectValue(app.string.touchIds, choice) ?? 0),
   },
   cancelTouches: { weight: 1, perform: ({ app }) => app.string.cancel() },
   pressControl: {
@@ -67,7 +70,7 @@ export const ACTIONS = {
         session.getLooperStatus() === 'No loop'
       ) {
         await pressRecordButton();
-        await session.app.string.press(touchAt(48 + (choice % 24)));
+        await session.app.string.press(createTouchAt(48 + (choice % 24)));
         await session.renderAudio(250 + (choice % 500));
         await pressRecordButton();
       }
@@ -79,7 +82,7 @@ export const ACTIONS = {
       await pressIfReachable(session, 'Loops');
       await pressIfReachable(
         session,
-        pick([/ seconds, /, /^Options for /], choice),
+        selectValue([/ seconds, /, /^Options for /], choice),
       );
     },
   },
@@ -91,9 +94,26 @@ export const ACTIONS = {
       if (input !== null) {
         fireEvent.changeText(
           input,
-          pick(['Riff', ' riff ', '', '🎸'.repeat(40), '{{name}}'], choice),
+          selectValue(
+            ['Riff', ' riff ', '', '🎸'.repeat(40), '{{name}}'],
+            choice,
+          ),
         );
         await pressIfReachable(session, 'Save');
+      }
+    },
+  },
+  moveSlider: {
+    weight: 2,
+    perform: async (_, choice) => {
+      const slider = selectValue(screen.UNSAFE_queryAllByType(Slider), choice);
+      if (slider !== undefined) {
+        const { minimumValue, maximumValue } = slider.props;
+        fireEvent(
+          slider,
+          'valueChange',
+          choice % 2 ? minimumValue : maximumValue,
+        );
       }
     },
   },
@@ -101,15 +121,15 @@ export const ACTIONS = {
     weight: 5,
     perform: session => pressIfReachable(session, /^(Close settings|Play)$/),
   },
-  wait: {
+  advanceAudio: {
     weight: 12,
     perform: (session, choice) => session.renderAudio(choice % 700),
   },
-  settle: { weight: 2, perform: session => session.checkNoNoteIsStuck() },
-  rotate: {
+  checkSilence: { weight: 2, perform: session => session.checkNoNoteIsStuck() },
+  rotateDevice: {
     weight: 1,
     perform: async (_, choice) => {
-      const [width, height] = pick(
+      const [width, height] = selectValue(
         [
           [390, 844],
           [844, 390],
@@ -122,19 +142,19 @@ export const ACTIONS = {
       await resizePanel({ width: width - 24, height: height - 150 });
     },
   },
-  interrupt: {
+  interruptAudio: {
     weight: 1,
     perform: ({ engine }, choice) =>
       act(async () =>
         engine.emitInterruption(
-          pick(['audioFocusLoss', 'headphonesRemoved'], choice),
+          selectValue(['audioFocusLoss', 'headphonesRemoved'], choice),
         ),
       ),
   },
   leaveAndReturn: {
     weight: 1,
     perform: async (session, choice) => {
-      await emitAppState(pick(['inactive', 'background'], choice));
+      await emitAppState(selectValue(['inactive', 'background'], choice));
       await session.renderAudio(100);
       await emitAppState('active');
     },
@@ -142,7 +162,7 @@ export const ACTIONS = {
   changeRoute: {
     weight: 1,
     perform: ({ engine }, choice) => {
-      engine.sampleRateHz = pick([16_000, 44_100, 48_000], choice);
+      engine.sampleRateHz = selectValue([16_000, 44_100, 48_000], choice);
       return act(async () =>
         engine.emitRouteChange({ isBluetooth: choice % 2 === 0 }),
       );
@@ -159,7 +179,7 @@ export const ACTIONS = {
     weight: 2,
     perform: ({ storage }, choice) =>
       storage.failMethod(
-        pick(
+        selectValue(
           [
             'getItem',
             'setItem',
@@ -174,5 +194,5 @@ export const ACTIONS = {
         ),
       ),
   },
-  restart: { weight: 1, perform: session => session.launchApp() },
+  restartApp: { weight: 1, perform: session => session.launchApp() },
 };

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, View } from 'react-native';
+import { AppState, StyleSheet, View } from 'react-native';
 import App from '../../App';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/constants/metrics';
 import type { AppServices } from '../../src/services/AppServices';
 import { createFakeServices } from './fakeServices';
 import { TouchSimulator } from './touches';
@@ -9,7 +10,7 @@ import { TouchSimulator } from './touches';
 const PANEL_SIZE = { width: 300, height: 648 };
 
 /** The touch that plays `midi` at the default range, at gain 0.7. */
-export function touchAt(midi: number, id = 0) {
+export function createTouchAt(midi: number, id = 0) {
   return { id, x: 150, y: 624 - (midi - 48) * 25 };
 }
 
@@ -58,8 +59,20 @@ export async function emitAppState(appState: string) {
   });
 }
 
+/** New content ignores touches for one double-tap interval. */
+export async function waitUntilTouchable(element) {
+  for (let ancestor = element; ancestor; ancestor = ancestor.parent) {
+    if (
+      StyleSheet.flatten(ancestor.props.style)?.pointerEvents === 'box-only'
+    ) {
+      return advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    }
+  }
+}
+
 /** Presses the enabled control with this accessibility label. */
 export async function pressControl(label: string) {
+  await waitUntilTouchable(screen.getByLabelText(label));
   const control = screen.getByLabelText(label);
   expect(control).toBeEnabled();
   await act(async () => fireEvent.press(control));
@@ -76,7 +89,7 @@ export async function pressRecordButton() {
 export async function recordLoop(lengthMs = 1000, midi = 60) {
   const string = new TouchSimulator('string-gesture');
   await pressRecordButton();
-  await string.press(touchAt(midi));
+  await string.press(createTouchAt(midi));
   await advanceTime(lengthMs / 2);
   await string.lift(0);
   await advanceTime(lengthMs / 2);

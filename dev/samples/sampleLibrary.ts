@@ -19,7 +19,7 @@ export interface SampleLoop {
 
 const SAVE_INTERVAL_MS = 31 * 60 * 60 * 1000;
 
-export function createSampleLoops(): SampleLoop[] {
+function createSampleLoops(): SampleLoop[] {
   return SAMPLE_PHRASES.map(phrase => ({
     name: phrase.name,
     recording: recordPhrase(phrase),

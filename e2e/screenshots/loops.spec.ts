@@ -1,6 +1,6 @@
 import { captureOnEachDevice } from './devices';
 
-const LONGEST_NAME = 'Wandering downward by the waterwheel WMW';
+const LONGEST_NAME = 'bassline_idea_2027_01_10_final_take_WMWM';
 
 captureOnEachDevice('saving', async (app, captureScreen) => {
   await app.open('?storage=full');

@@ -12,6 +12,14 @@ const BUTTON_POINTER_ID = 9;
 const SLIDER_THUMB_SIZE = 20;
 const TRANSITION_MS = 350;
 
+/** Runs in the page. */
+function isTouchTarget(element: Element) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  return element.contains(
+    document.elementFromPoint(x + width / 2, y + height / 2),
+  );
+}
+
 /** Operates the preview as a player does. */
 export class PreviewApp {
   readonly touchscreen: Touchscreen;
@@ -62,6 +70,10 @@ export class PreviewApp {
   async tap(label: string, holdDurationMs = 0) {
     const control = this.page.getByLabel(label, { exact: true }).last();
     await control.scrollIntoViewIfNeeded();
+    // New content ignores touches for one double-tap interval.
+    await expect
+      .poll(() => control.evaluate(isTouchTarget), { intervals: [30] })
+      .toBe(true);
     const { x, y, width, height } = await control.boundingBox();
     await this.touchscreen.press({
       id: BUTTON_POINTER_ID,

@@ -4,7 +4,7 @@ export const COLORS = {
   dialog: '#1E0B3F',
   input: '#12042B',
   backdrop: 'rgba(8, 1, 22, 0.74)',
-  well: 'rgba(15, 3, 38, 0.55)',
+  insetSurface: 'rgba(15, 3, 38, 0.55)',
   label: 'rgba(18, 4, 43, 0.92)',
   card: 'rgba(255, 255, 255, 0.07)',
   control: 'rgba(255, 255, 255, 0.1)',

@@ -8,3 +8,5 @@ export const TOUCH_TARGET_SIZE = 44;
 export const FIXED_CONTROL_MAX_FONT_SCALE = 1.2;
 
 export const TRANSITION_DURATION_MS = 220;
+
+export const DOUBLE_TAP_INTERVAL_MS = 250;

@@ -38,7 +38,7 @@ function createStoredName(typedName: string, usedNames: string[]): string {
  */
 export default class LoopRepository {
   private queue: Promise<unknown> = Promise.resolve();
-  /** Spares the next operation from validating an unchanged value again. */
+  /** A cache, so that an unchanged value is validated only once. */
   private lastIndex: { text: string; index: LoopIndex } | null = null;
 
   constructor(private readonly storage: KeyValueStorage) {}

@@ -10,6 +10,10 @@ export type LooperAction =
   | 'clear'
   | 'load';
 
+export function isLooperRunning(status: LooperStatus): boolean {
+  return status === 'recording' || status === 'playing';
+}
+
 /** The looper's state machine. An action that a status does not list is ignored. */
 export const LOOPER_TRANSITIONS: Record<
   LooperStatus,

@@ -34,7 +34,7 @@ export default function TabNavigator(): ReactElement {
       }}
       screenListeners={{
         tabPress: event => {
-          // A hand on the string can brush the tab bar.
+          // A press during a note is likely to be accidental.
           if (activeVoices.getState().fingers.length > 0) {
             event.preventDefault();
           }

@@ -1,4 +1,5 @@
 import { AppState, Platform, type AppStateStatus } from 'react-native';
+import { isLooperRunning } from '../music/looperTransitions';
 import type { AppServices } from '../services/AppServices';
 import type { AppStores } from './appStores';
 
@@ -13,8 +14,7 @@ export function connectAudioSession(
   { activeVoices, audioStatus, looper, settings, toast }: AppStores,
 ): () => void {
   const { requestRelease } = activeVoices.getState();
-  const { startAudio, resumeAudio, stopAudio, reportOutputFailure } =
-    audioStatus.getState();
+  const { startAudio, stopAudio, reportOutputFailure } = audioStatus.getState();
   let hasExplainedBluetooth = false;
 
   function silenceVoices(): void {
@@ -25,6 +25,13 @@ export function connectAudioSession(
   function suspendAudio(): void {
     silenceVoices();
     stopAudio();
+  }
+
+  async function startAudioForLooper(): Promise<void> {
+    await startAudio();
+    if (audioStatus.getState().status === 'unavailable') {
+      looper.getState().pauseLoop();
+    }
   }
 
   function handleAppStateChange(appState: AppStateStatus): void {
@@ -67,10 +74,9 @@ export function connectAudioSession(
     }),
     looper.subscribe(({ status }, previous) => {
       if (status !== previous.status) {
-        const isRunning = status === 'recording' || status === 'playing';
-        setKeepAwake(isRunning);
-        if (isRunning) {
-          resumeAudio();
+        setKeepAwake(isLooperRunning(status));
+        if (isLooperRunning(status)) {
+          startAudioForLooper();
         }
       }
     }),

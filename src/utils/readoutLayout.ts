@@ -46,7 +46,7 @@ function overlapsAny(
 }
 
 /** The points at which `origin`, moved along one axis, just clears an obstacle. */
-function listDetours(
+function listCandidatePoints(
   origin: Point,
   obstacles: Point[],
   clearance: Point,
@@ -81,9 +81,9 @@ function findReadoutCenter(
 
   const candidates = [
     preferred,
-    ...listDetours(preferred, readouts, READOUT_CLEARANCE),
-    ...listDetours(preferred, fingers, FINGER_CLEARANCE),
-    ...listDetours(finger, [finger], FINGER_CLEARANCE),
+    ...listCandidatePoints(preferred, readouts, READOUT_CLEARANCE),
+    ...listCandidatePoints(preferred, fingers, FINGER_CLEARANCE),
+    ...listCandidatePoints(finger, [finger], FINGER_CLEARANCE),
   ];
   let best = preferred;
   let lowestCost = Infinity;

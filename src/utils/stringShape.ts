@@ -4,7 +4,7 @@ import type { Finger, StringPosition } from '../types/string.type';
 import { clamp } from './numbers';
 import { REST_ACROSS } from './panelGeometry';
 
-/** Where a finger let go of the string. */
+/** The position at which a finger was released. */
 export interface Release extends StringPosition {
   /** The part of the displacement that remains: 1 at the release, 0 at rest. */
   displacement: number;

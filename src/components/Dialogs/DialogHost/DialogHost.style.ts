@@ -1,10 +1,10 @@
 import { StyleSheet } from 'react-native';
-import { COLORS } from '../../../constants/colors';
+
 import { SPACING } from '../../../constants/metrics';
 
 export default StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: COLORS.backdrop },
   fill: { flex: 1 },
+  inert: { pointerEvents: 'box-only' },
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -9,8 +9,10 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppStore } from '../../../hooks/useAppContext';
+import { useIsPastDoubleTap } from '../../../hooks/useIsPastDoubleTap';
 import type { DialogRequest } from '../../../store/dialogStore';
 import DeleteLoopDialog from '../DeleteLoopDialog/DeleteLoopDialog';
+import DialogBackdrop from '../DialogBackdrop/DialogBackdrop';
 import DiscardLoopDialog from '../DiscardLoopDialog/DiscardLoopDialog';
 import LoopMenuDialog from '../LoopMenuDialog/LoopMenuDialog';
 import RenameLoopDialog from '../RenameLoopDialog/RenameLoopDialog';
@@ -37,7 +39,9 @@ export default function DialogHost(): ReactElement | null {
   const request = useAppStore('dialog', state => state.request);
   const closeDialog = useAppStore('dialog', state => state.closeDialog);
   const insets = useSafeAreaInsets();
-  if (request === null) {
+  const isPastDoubleTap = useIsPastDoubleTap(request);
+  // The backdrop stays while it fades out, and absorbs the second tap of a double tap.
+  if (request === null && isPastDoubleTap) {
     return null;
   }
   const safeAreaStyle = {
@@ -54,15 +58,19 @@ export default function DialogHost(): ReactElement | null {
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       onRequestClose={closeDialog}
     >
-      <GestureHandlerRootView style={[styles.backdrop, safeAreaStyle]}>
-        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <GestureHandlerRootView style={[styles.fill, safeAreaStyle]}>
+        <DialogBackdrop isVisible={request !== null} />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.fill, !isPastDoubleTap && styles.inert]}
+        >
           <ScrollView
             keyboardShouldPersistTaps="always"
             contentContainerStyle={styles.content}
             onAccessibilityEscape={closeDialog}
           >
             {/* A tap outside closes only the menu, which holds no typed text and asks nothing. */}
-            {request.kind === 'loopMenu' && (
+            {request?.kind === 'loopMenu' && (
               <Pressable
                 testID="dialog-backdrop"
                 accessible={false}
@@ -71,7 +79,7 @@ export default function DialogHost(): ReactElement | null {
                 style={StyleSheet.absoluteFill}
               />
             )}
-            {renderDialog(request)}
+            {request !== null && renderDialog(request)}
           </ScrollView>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

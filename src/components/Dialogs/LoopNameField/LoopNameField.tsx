@@ -75,7 +75,7 @@ export default function LoopNameField({
           submitBehavior="submit"
           keyboardAppearance="dark"
           placeholderTextColor={COLORS.textMuted}
-          selectionColor={COLORS.primaryBright}
+          selectionColor={COLORS.primary}
           cursorColor={COLORS.accent}
           style={styles.input}
         />

@@ -34,7 +34,7 @@ export default StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: 3,
   },
-  name: { ...TYPOGRAPHY.rowTitle, flexShrink: 1 },
+  name: { ...TYPOGRAPHY.rowTitle, flexShrink: 1, maxWidth: '100%' },
   badge: {
     ...TYPOGRAPHY.smallButton,
     fontSize: 11,

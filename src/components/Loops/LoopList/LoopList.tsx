@@ -1,5 +1,5 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/metrics';
@@ -29,6 +29,7 @@ export default function LoopList({ loops }: LoopListProps): ReactElement {
   const [isScrolled, setIsScrolled] = useState(false);
   const listRef = useRef<FlatList<LoopSummary>>(null);
   useScrollToTop(listRef);
+  useFocusEffect(useCallback(() => () => setSwipedLoopId(null), []));
 
   const { width, fontScale } = useWindowDimensions();
   const insets = useSafeAreaInsets();

@@ -8,6 +8,7 @@ import { COLORS } from '../../../constants/colors';
 import { MAX_LOOP_LENGTH_MS } from '../../../constants/limits';
 import { TOUCH_TARGET_SIZE } from '../../../constants/metrics';
 import { useAppStore } from '../../../hooks/useAppContext';
+import { isLooperRunning } from '../../../music/looperTransitions';
 import type { LooperState } from '../../../store/looperStore';
 import { formatSeconds } from '../../../utils/numbers';
 import styles from './LoopRing.style';
@@ -43,7 +44,7 @@ export default function LoopRing(): ReactElement {
     'looper',
     useShallow(selectRingState),
   );
-  const isRunning = status === 'recording' || status === 'playing';
+  const isRunning = isLooperRunning(status);
 
   useEffect(() => {
     if (isFocused && isRunning) {

@@ -12,7 +12,7 @@ export default StyleSheet.create({
     borderRadius: RADII.round,
     borderWidth: 1,
     borderColor: COLORS.border,
-    backgroundColor: COLORS.well,
+    backgroundColor: COLORS.insetSurface,
   },
   dirtyDot: {
     position: 'absolute',

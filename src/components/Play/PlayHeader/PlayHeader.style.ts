@@ -11,4 +11,5 @@ export default StyleSheet.create({
     gap: SPACING.sm,
   },
   flexible: { flex: 1 },
+  inert: { pointerEvents: 'box-only' },
 });

@@ -4,7 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import GearIcon from '../../../assets/icons/GearIcon';
+import { useAppStore } from '../../../hooks/useAppContext';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
+import { useIsPastDoubleTap } from '../../../hooks/useIsPastDoubleTap';
 import RoundButton from '../../ui/RoundButton/RoundButton';
 import LooperBar from '../LooperBar/LooperBar';
 import SnapButton from '../SnapButton/SnapButton';
@@ -23,8 +25,20 @@ export default function PlayHeader(): ReactElement {
   const isBarCentered = width >= MIN_WIDTH_FOR_CENTERED_BAR;
   const isSingleRow = useIsLandscape() || isBarCentered;
 
+  // A tap on a saved loop puts these controls under the finger.
+  const savedRecording = useAppStore('looper', state =>
+    state.dirty ? null : state.recording,
+  );
+  const isInert =
+    !useIsPastDoubleTap(savedRecording) && savedRecording !== null;
+
   return (
-    <View style={isSingleRow ? styles.singleRowHeader : styles.twoRowHeader}>
+    <View
+      style={[
+        isSingleRow ? styles.singleRowHeader : styles.twoRowHeader,
+        isInert && styles.inert,
+      ]}
+    >
       <View style={styles.row}>
         <StatusTitle />
         {isSingleRow && <LooperBar />}

@@ -5,7 +5,7 @@ import { TOUCH_TARGET_SIZE } from '../../../constants/metrics';
 import { useStatusText } from '../../../hooks/useStatusText';
 import styles, { STATUS_LINE_HEIGHT } from './StatusTitle.style';
 
-/** The app name gives way when the status wraps or is set in large text. */
+/** The app name is hidden when the status wraps or is set in large text. */
 export default function StatusTitle(): ReactElement {
   const { t } = useTranslation();
   const statusText = useStatusText();

@@ -24,6 +24,7 @@ const fade: ViewStyle = {
 
 export default StyleSheet.create({
   container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  inert: { pointerEvents: 'box-only' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.backdrop },
   sheet: {
     flexShrink: 1,

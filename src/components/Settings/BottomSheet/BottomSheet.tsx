@@ -17,6 +17,7 @@ import CloseIcon from '../../../assets/icons/CloseIcon';
 import { GRADIENTS } from '../../../constants/colors';
 import { TRANSITION_DURATION_MS } from '../../../constants/metrics';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
+import { useIsPastDoubleTap } from '../../../hooks/useIsPastDoubleTap';
 import GradientFill from '../../ui/GradientFill/GradientFill';
 import RoundButton from '../../ui/RoundButton/RoundButton';
 import styles, { createMarginStyle } from './BottomSheet.style';
@@ -45,6 +46,7 @@ export default function BottomSheet({
   const { height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  const isPastDoubleTap = useIsPastDoubleTap('open', 'closed');
   const offset = useSharedValue(height);
 
   useEffect(() => offset.set(withTiming(0, SLIDE_TIMING)), [offset]);
@@ -93,7 +95,11 @@ export default function BottomSheet({
 
   return (
     <View
-      style={[styles.container, createMarginStyle(insets, isLandscape)]}
+      style={[
+        styles.container,
+        createMarginStyle(insets, isLandscape),
+        !isPastDoubleTap && styles.inert,
+      ]}
       accessibilityViewIsModal
       onAccessibilityEscape={closeSheet}
     >

@@ -8,7 +8,7 @@ export default StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     borderRadius: RADII.panel,
-    backgroundColor: COLORS.well,
+    backgroundColor: COLORS.insetSurface,
   },
 
   fullWidthOption: { flexGrow: 1 },
