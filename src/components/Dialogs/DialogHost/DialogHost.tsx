@@ -62,6 +62,8 @@ export default function DialogHost(): ReactElement | null {
         <DialogBackdrop isVisible={request !== null} />
         <KeyboardAvoidingView
           behavior="padding"
+          // Flattening it when `pointerEvents` changes would unfocus the name field.
+          collapsable={false}
           style={[styles.fill, !isPastDoubleTap && styles.inert]}
         >
           <ScrollView

@@ -34,6 +34,8 @@ export default function PlayHeader(): ReactElement {
 
   return (
     <View
+      // Flattening it when `pointerEvents` changes would reattach the buttons.
+      collapsable={false}
       style={[
         isSingleRow ? styles.singleRowHeader : styles.twoRowHeader,
         isInert && styles.inert,
