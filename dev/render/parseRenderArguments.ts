@@ -1,12 +1,13 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 import * as v from 'valibot';
+import { SETTING_RANGES } from '../../src/constants/settings';
 import type { LoopSpeed } from '../../src/types/loop.type';
 
 const USAGE =
   'usage: npm run render -- LOOP.json OUT.wav [--live] [--cycle-count N] [--loop-speed 1|2] [--sample-rate HZ] [--vibrato-depth CENTS] [--vibrato-rate HZ] [--loop-volume V]';
 
-function createNumberSchema(min: number, max: number) {
+function createNumberSchema({ min, max }: { min: number; max: number }) {
   const message = `must be a number from ${min} to ${max}`;
   return v.pipe(
     v.string(),
@@ -18,7 +19,10 @@ function createNumberSchema(min: number, max: number) {
 }
 
 function createIntegerSchema(min: number, max: number) {
-  return v.pipe(createNumberSchema(min, max), v.integer('must be an integer'));
+  return v.pipe(
+    createNumberSchema({ min, max }),
+    v.integer('must be an integer'),
+  );
 }
 
 const flagsSchema = v.object({
@@ -26,9 +30,9 @@ const flagsSchema = v.object({
   'cycle-count': createIntegerSchema(1, 100_000),
   'loop-speed': v.picklist(['1', '2'], 'must be 1 or 2'),
   'sample-rate': createIntegerSchema(8000, 384_000),
-  'vibrato-depth': createNumberSchema(0, 50),
-  'vibrato-rate': createNumberSchema(3, 8),
-  'loop-volume': createNumberSchema(0, 1),
+  'vibrato-depth': createNumberSchema(SETTING_RANGES.vibratoDepthCents),
+  'vibrato-rate': createNumberSchema(SETTING_RANGES.vibratoRateHz),
+  'loop-volume': createNumberSchema(SETTING_RANGES.loopVolume),
 });
 
 export interface RenderOptions {

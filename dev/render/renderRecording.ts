@@ -1,4 +1,5 @@
 import { SLOTS } from '../../src/constants/limits';
+import { SEMITONES_PER_OCTAVE } from '../../src/music/scales';
 import type { LoopEvent, Recording } from '../../src/types/loop.type';
 import OfflineAudioEngine from '../wasm/OfflineAudioEngine';
 import type { RenderOptions } from './parseRenderArguments';
@@ -7,7 +8,6 @@ const TAIL_MS = 1000;
 /** 1 GB of samples, which keeps a WAV file and its copies inside Node's limits. */
 const MAX_FRAME_COUNT = 250_000_000;
 const BUFFER_FRAME_COUNT = 4096;
-const SEMITONES_PER_OCTAVE = 12;
 
 /** Yields the messages of every cycle, timed from the start of the output. */
 function* generateLiveMessages(

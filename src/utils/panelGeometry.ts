@@ -44,12 +44,16 @@ export function toPanelPoint(
     : { x: distance, y: (1 - across) * layout.height };
 }
 
+export function getPanelBreadth(layout: PanelLayout): number {
+  return layout.isVertical ? layout.width : layout.height;
+}
+
 /** The cross-axis extent of a marker's line. Its label is before `start`. */
 export function getMarkerLineSpan(layout: PanelLayout): {
   start: number;
   end: number;
 } {
-  const breadth = layout.isVertical ? layout.width : layout.height;
+  const breadth = getPanelBreadth(layout);
   const labelBreadth = layout.isVertical ? 48 : 32;
   return { start: labelBreadth / breadth, end: 1 - 14 / breadth };
 }

@@ -1,9 +1,9 @@
 import { useFocusEffect, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../../constants/metrics';
 import { useAppStore } from '../../../hooks/useAppContext';
+import { useSafeAreaWidth } from '../../../hooks/useSafeAreaWidth';
 import type { LoopSummary } from '../../../types/loopSummary.type';
 import LoopRow from '../LoopRow/LoopRow';
 import styles from './LoopList.style';
@@ -31,9 +31,8 @@ export default function LoopList({ loops }: LoopListProps): ReactElement {
   useScrollToTop(listRef);
   useFocusEffect(useCallback(() => () => setSwipedLoopId(null), []));
 
-  const { width, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const listWidth = width - insets.left - insets.right;
+  const { fontScale } = useWindowDimensions();
+  const listWidth = useSafeAreaWidth();
   const columnCount = Math.max(
     Math.floor(listWidth / (MIN_COLUMN_WIDTH * fontScale)),
     1,

@@ -11,6 +11,7 @@ import { getPositionAlongString } from '../../../music/pitchMapping';
 import type { Point } from '../../../types/string.type';
 import {
   getMarkerLineSpan,
+  getPanelBreadth,
   getStringLength,
   REST_ACROSS,
   toPanelPoint,
@@ -29,7 +30,7 @@ const LABEL_BASELINE_OFFSET = 4;
 const MIN_LABEL_SPACING = { vertical: 15, horizontal: 25 };
 
 function NoteMarkers({ layout, tuning }: PitchAxisProps): ReactElement {
-  const breadth = layout.isVertical ? layout.width : layout.height;
+  const breadth = getPanelBreadth(layout);
   const lineSpan = getMarkerLineSpan(layout);
   const tickSpan = {
     start: REST_ACROSS - TICK_LENGTH / 2 / breadth,

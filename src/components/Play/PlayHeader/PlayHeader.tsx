@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import GearIcon from '../../../assets/icons/GearIcon';
 import { useAppStore } from '../../../hooks/useAppContext';
 import { useIsLandscape } from '../../../hooks/useIsLandscape';
 import { useIsPastDoubleTap } from '../../../hooks/useIsPastDoubleTap';
+import { useSafeAreaWidth } from '../../../hooks/useSafeAreaWidth';
 import RoundButton from '../../ui/RoundButton/RoundButton';
 import LooperBar from '../LooperBar/LooperBar';
 import SnapButton from '../SnapButton/SnapButton';
@@ -19,9 +19,8 @@ const MIN_WIDTH_FOR_CENTERED_BAR = 700;
 export default function PlayHeader(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const insets = useSafeAreaInsets();
-  const { width: windowWidth, fontScale } = useWindowDimensions();
-  const width = windowWidth - insets.left - insets.right;
+  const { fontScale } = useWindowDimensions();
+  const width = useSafeAreaWidth();
   const isBarCentered = width >= MIN_WIDTH_FOR_CENTERED_BAR;
   const isSingleRow = useIsLandscape() || isBarCentered;
 

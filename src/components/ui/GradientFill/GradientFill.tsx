@@ -13,21 +13,19 @@ const DIRECTIONS = {
 interface GradientFillProps {
   colors: string[];
   direction?: keyof typeof DIRECTIONS;
-  borderRadius?: number;
 }
 
 /** Fills its parent. It takes no children, which iOS would size wrongly. */
 export default function GradientFill({
   colors,
   direction = 'diagonal',
-  borderRadius = 0,
 }: GradientFillProps): ReactElement {
   const { GradientView } = useServices();
   return (
     <GradientView
       colors={colors}
       {...DIRECTIONS[direction]}
-      style={[StyleSheet.absoluteFill, { borderRadius }]}
+      style={StyleSheet.absoluteFill}
     />
   );
 }

@@ -17,7 +17,7 @@ interface MessageStateProps {
 
 const MAX_TEXT_WIDTH = 300;
 
-/** Takes the place of a screen's content when it is empty or has failed. */
+/** Replaces a screen's content when it is empty or has failed. */
 export default function MessageState({
   Icon,
   title,

@@ -25,7 +25,7 @@ export interface SpringButtonProps {
 const LONG_PRESS_DELAY_MS = 400;
 
 /**
- * The base of every button. React Native's `Pressable` does not fire on Android
+ * The base of the round and pill buttons. React Native's `Pressable` does not fire on Android
  * while another finger is down; a non-exclusive `Touchable` does.
  */
 export default function SpringButton({
